@@ -1,0 +1,8 @@
+/** Device storage. Each `setMany` call is one transaction. */
+export interface KeyValueStore {
+  getAllKeys(): Promise<string[]>;
+  /** A missing key maps to null. */
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+}
