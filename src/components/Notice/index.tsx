@@ -1,0 +1,59 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {Button} from 'components/Button';
+import {Icon, type IconName} from 'components/Icon';
+import {Text} from 'components/Text';
+import {createStylesHook, radii, spacing} from 'theme';
+
+interface NoticeProps {
+  message: string;
+  tone?: 'info' | 'danger';
+  icon?: IconName;
+  action?: {label: string; onPress: () => void};
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A message that stays in the layout until its cause is gone. */
+export function Notice({
+  message,
+  tone = 'info',
+  icon,
+  action,
+  style,
+}: NoticeProps): ReactElement {
+  const styles = useStyles();
+  const isDanger = tone === 'danger';
+  return (
+    <View
+      role={isDanger ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.notice, styles[tone], style]}>
+      <Icon
+        name={
+          icon ?? (isDanger ? 'alert-circle-outline' : 'information-outline')
+        }
+        size={20}
+        color={isDanger ? 'danger' : 'textSecondary'}
+      />
+      <Text variant="caption" style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button variant="secondary" size="small" {...action} />}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({colors}) =>
+  StyleSheet.create({
+    notice: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+      padding: spacing.md,
+      borderRadius: radii.button,
+    },
+    info: {backgroundColor: colors.control},
+    danger: {backgroundColor: colors.dangerTint},
+    message: {flex: 1},
+  }),
+);

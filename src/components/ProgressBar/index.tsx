@@ -1,0 +1,42 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {createStylesHook, radii} from 'theme';
+
+interface ProgressBarProps {
+  label: string;
+  /** From 0 to 1. */
+  fraction: number;
+}
+
+export function ProgressBar({label, fraction}: ProgressBarProps): ReactElement {
+  const styles = useStyles();
+  const percent = Math.round(fraction * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}>
+      <View style={[styles.fill, {width: `${percent}%`}]} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({colors}) =>
+  StyleSheet.create({
+    track: {
+      height: 6,
+      borderRadius: radii.pill,
+      overflow: 'hidden',
+      backgroundColor: colors.control,
+    },
+    fill: {
+      height: '100%',
+      borderRadius: radii.pill,
+      backgroundColor: colors.link,
+    },
+  }),
+);

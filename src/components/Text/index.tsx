@@ -1,0 +1,26 @@
+import type {ReactElement} from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+import {typography, useTheme, type ColorName, type TextVariant} from 'theme';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const {colors} = useTheme();
+  return (
+    <NativeText
+      {...props}
+      style={[typography[variant], {color: colors[color]}, style]}
+    />
+  );
+}

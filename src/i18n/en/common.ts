@@ -1,0 +1,28 @@
+export const common = {
+  appName: 'Chalkpoint',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  done: 'Done',
+  pro: 'Pro',
+  retry: 'Retry',
+  save: 'Save',
+  undo: 'Undo',
+  drill: 'Drill',
+  shotCount: {one: '1 shot', other: '%{count} shots'},
+  sport: {tennis: 'Tennis', padel: 'Padel', pickleball: 'Pickleball'},
+  format: {singles: 'Singles', doubles: 'Doubles'},
+  shotType: {flat: 'Flat', topspin: 'Topspin', slice: 'Slice', lob: 'Lob'},
+  tabs: {Playbook: 'Playbook', Bag: 'My Bag', Settings: 'Settings'},
+  discard: {
+    title: 'Discard your changes?',
+    message: "What you typed hasn't been saved.",
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  screenError: {
+    title: 'Something went wrong',
+    message: 'This screen hit a problem. Your plays and your bag are safe.',
+  },
+};
