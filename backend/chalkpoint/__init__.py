@@ -1,0 +1,1 @@
+"""The Chalkpoint server: live links, the web board and anonymous stats."""
