@@ -17,3 +17,7 @@ export const MAX_SITUATION_LENGTH = 40;
 export const MAX_LABEL_LENGTH = 20;
 export const MAX_CUE_LENGTH = 40;
 export const MAX_SHARE_NAME_LENGTH = 40;
+
+// A control point may lie outside the surface, whose coordinates run from 0 to 1.
+export const MIN_CONTROL_COORDINATE = -1;
+export const MAX_CONTROL_COORDINATE = 2;
