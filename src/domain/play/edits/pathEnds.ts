@@ -1,0 +1,62 @@
+import {getSide} from '../../court';
+import type {Point} from '../../geometry';
+import {findIncomingShot, isHitterInReach} from '../ball';
+import {translatePoint} from '../coordinates';
+import {normalizePlay} from '../normalizePlay';
+import {refitPath} from '../pathShape';
+import {clampToSide} from '../positions';
+import {findMove, findPath, findShot, findShotAfter} from '../records';
+import type {Play, Shot} from '../types';
+import {applyWallRebound} from '../walls';
+import {bringHitterToBall} from './automaticMoves';
+import {replacePath} from './changeRecords';
+import {commitEdit} from './commitEdit';
+
+/** Replaces a shot whose resting point moved. The hitter of its reply, if at the ball, follows. */
+function replaceShotEnd(play: Play, shot: Shot): Play {
+  const {sport} = play;
+  const draft = normalizePlay(replacePath(play, shot));
+  const originalReply = findShotAfter(play, shot.order);
+  const reply = findShotAfter(draft, shot.order);
+  if (
+    !originalReply ||
+    !reply ||
+    !findIncomingShot(draft, reply) ||
+    !isHitterInReach(play, originalReply)
+  ) {
+    return commitEdit(play, draft);
+  }
+  const move = findMove(draft, reply.fromPieceId, reply.order - 1);
+  if (!move) {
+    return commitEdit(play, bringHitterToBall(draft, reply));
+  }
+  const translated = translatePoint(move.end, originalReply.start, reply.start);
+  const end = clampToSide(sport, translated, getSide(reply.start));
+  const followed = replacePath(draft, refitPath(sport, move, {end}));
+  return commitEdit(play, bringHitterToBall(followed, reply));
+}
+
+/** Moves the end of a shot or move; the start of the ball's or player's next path follows. */
+export function movePathEnd(play: Play, pathId: string, end: Point): Play {
+  const path = findPath(play, pathId);
+  if (!path) {
+    return play;
+  }
+  const moved = refitPath(play.sport, path, {end});
+  if (moved === path) {
+    return play;
+  }
+  return moved.kind === 'shot'
+    ? replaceShotEnd(play, applyWallRebound(play, moved))
+    : commitEdit(play, replacePath(play, moved));
+}
+
+/** Moves the point where a padel rebound comes to rest, within the walls and on the same side. */
+export function moveReboundEnd(play: Play, shotId: string, point: Point): Play {
+  const shot = findShot(play, shotId);
+  if (!shot?.reboundEnd) {
+    return play;
+  }
+  const reboundEnd = clampToSide(play.sport, point, getSide(shot.end));
+  return replaceShotEnd(play, {...shot, reboundEnd});
+}
