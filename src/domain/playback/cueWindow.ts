@@ -1,0 +1,54 @@
+import {clamp} from '../geometry';
+import {findPath} from '../play/records';
+import type {Step} from '../play/steps';
+import type {Cue, Play} from '../play/types';
+
+/** A timed cue is fully visible from `startMs` to `endMs`, and then fades. */
+export interface CueWindow {
+  startMs: number;
+  endMs: number;
+}
+
+const MIN_CUE_DURATION_MS = 2000;
+export const CUE_FADE_DURATION_MS = 300;
+
+/** A stored fraction has 4 decimals, which can put a cue just after the pause that placed it. */
+const ROUNDING_TOLERANCE_MS = 0.5;
+
+/** Returns null for a cue that is always visible. */
+export function getCueWindow(
+  play: Play,
+  steps: Step[],
+  {timing, pathId}: Cue,
+): CueWindow | null {
+  if (timing === null) {
+    return null;
+  }
+  const step = steps[timing.order];
+  const nextStep = steps[timing.order + 1] ?? step;
+  // A pinned cue follows its path, which in footwork can be shorter than the step.
+  const {durationMs} = findPath(play, pathId) ?? step;
+  const startMs = step.startMs + timing.fraction * durationMs;
+  return {
+    startMs,
+    endMs: Math.max(
+      startMs + MIN_CUE_DURATION_MS,
+      nextStep.startMs + nextStep.durationMs,
+    ),
+  };
+}
+
+/** A cue whose `window` is null is always visible. */
+export function getCueOpacity(
+  window: CueWindow | null,
+  timeMs: number,
+): number {
+  'worklet';
+  if (window === null) {
+    return 1;
+  }
+  if (timeMs < window.startMs - ROUNDING_TOLERANCE_MS) {
+    return 0;
+  }
+  return clamp(1 - (timeMs - window.endMs) / CUE_FADE_DURATION_MS, 0, 1);
+}
