@@ -1,0 +1,26 @@
+import {createHttpShareApi} from 'services/http/createHttpShareApi';
+import type {Services} from 'services/Services';
+import {DatePicker} from './standIns/DatePicker';
+import {createHaptics} from './standIns/haptics';
+import {createKeyValueStore} from './standIns/keyValueStore';
+import {createMediaStandIns} from './standIns/mediaStandIns';
+import {createPlatformStandIns} from './standIns/platformStandIns';
+import {createFakeShareApi, SHARE_API_BEHAVIOURS} from './standIns/shareApi';
+
+/** `query` selects each stand-in's behaviour; docs/development.md lists the parameters. */
+export function createStandInServices(query: URLSearchParams): Services {
+  const mediaStandIns = createMediaStandIns(query);
+  const shareBehaviour = SHARE_API_BEHAVIOURS.find(
+    name => name === query.get('share'),
+  );
+  return {
+    ...mediaStandIns,
+    ...createPlatformStandIns(query, mediaStandIns.fileStore),
+    DatePicker,
+    haptics: createHaptics(),
+    keyValueStore: createKeyValueStore(),
+    shareApi: shareBehaviour
+      ? createFakeShareApi(shareBehaviour)
+      : createHttpShareApi({apiUrl: location.origin, linkUrl: location.origin}),
+  };
+}

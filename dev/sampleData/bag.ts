@@ -1,0 +1,5 @@
+import type {FrameRecord} from 'domain/bag/schema';
+
+export function createSampleBag(): FrameRecord[] {
+  return [];
+}

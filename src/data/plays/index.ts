@@ -1,0 +1,4 @@
+export * from './playsSlice';
+export type {PlaySummary} from './playSummary';
+export * from './selectors';
+export * from './thunks';

@@ -1,0 +1,9 @@
+import {defineConfig} from '@playwright/test';
+import {browserConfig} from './support/browserConfig';
+
+export default defineConfig({
+  ...browserConfig,
+  testMatch: '*.spec.ts',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+});

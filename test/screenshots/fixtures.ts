@@ -1,0 +1,54 @@
+import AxeBuilder from '@axe-core/playwright';
+import path from 'node:path';
+import {PROJECT_ROOT} from '../e2e/support/browserConfig';
+import {test as base, expect} from '../e2e/support/fixtures';
+
+export {expect};
+
+const TRANSITION_DURATION_MS = 400;
+
+export interface ScreenshotOptions {
+  themeName: 'light' | 'dark';
+}
+
+interface Fixtures {
+  /** Saves out/screenshots/<size>-<theme>/<name>.png, and checks the screen against WCAG 2.1 AA. */
+  captureScreen: (name: string) => Promise<void>;
+}
+
+export const test = base.extend<Fixtures & ScreenshotOptions>({
+  themeName: ['light', {option: true}],
+  // Dark mode needs Pro, so a test that passes `isPro: false` is light in every project.
+  launchApp: ({launchApp, themeName}, provide) =>
+    provide((options = {}) => {
+      const isDark = themeName === 'dark';
+      const settings = {isPro: isDark, darkMode: isDark, ...options.settings};
+      return launchApp({
+        ...options,
+        settings,
+        query: {...(settings.isPro && {pro: '1'}), ...options.query},
+      });
+    }),
+  captureScreen: ({page}, provide, testInfo) =>
+    provide(async name => {
+      await page.evaluate(() => document.fonts.ready);
+      await page.waitForTimeout(TRANSITION_DURATION_MS);
+      await page.screenshot({
+        path: path.join(
+          PROJECT_ROOT,
+          'out/screenshots',
+          testInfo.project.name,
+          `${name}.png`,
+        ),
+      });
+      const {violations} = await new AxeBuilder({page})
+        .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+        // These two concern the browser's tab order, which a phone does not have.
+        .disableRules(['aria-hidden-focus', 'scrollable-region-focusable'])
+        .analyze();
+      const problems = violations.flatMap(({id, nodes}) =>
+        nodes.map(node => `${id}: ${node.failureSummary} ${node.html}`),
+      );
+      expect.soft(problems, `accessibility of ${name}`).toEqual([]);
+    }),
+});
