@@ -1,1 +1,1 @@
-export const share = {};
+export const share = {title: 'Share play'};
