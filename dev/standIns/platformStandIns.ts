@@ -1,5 +1,8 @@
 import type {FileStore} from 'services/FileStore';
 import type {Services} from 'services/Services';
+import {createBackupStore} from './backupStore';
+import {createBilling} from './billing';
+import {createSystemLinks} from './systemLinks';
 
 type PlatformServices = Pick<
   Services,
@@ -7,8 +10,12 @@ type PlatformServices = Pick<
 >;
 
 export function createPlatformStandIns(
-  _query: URLSearchParams,
-  _fileStore: FileStore,
+  query: URLSearchParams,
+  fileStore: FileStore,
 ): PlatformServices {
-  return {} as PlatformServices;
+  return {
+    backupStore: createBackupStore(query, fileStore),
+    billing: createBilling(query),
+    systemLinks: createSystemLinks(query),
+  };
 }

@@ -1,5 +1,6 @@
 import {combineSlices} from '@reduxjs/toolkit';
 import {bagSlice} from './bag/bagSlice';
+import {billingSlice} from './billing/billingSlice';
 import {narrationsSlice} from './narration/narrationsSlice';
 import {playsSlice} from './plays/playsSlice';
 import {settingsSlice} from './settings/settingsSlice';
@@ -9,6 +10,7 @@ export const rootReducer = combineSlices(
   bagSlice,
   narrationsSlice,
   settingsSlice,
+  billingSlice,
 );
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -1,6 +1,9 @@
 import {z} from 'zod';
 import {SPORTS} from 'domain/court';
 
+/** In code points; the server has the same limit. */
+export const MAX_SHARE_NAME_LENGTH = 40;
+
 export const settingsSchema = z.object({
   isPro: z.boolean().default(false),
   shareName: z.string().nullable().default(null),

@@ -11,6 +11,7 @@ export const settingsSlice = createSlice({
   },
   selectors: {
     selectSettings: settings => settings,
+    selectIsPro: settings => settings.isPro,
     selectIsDarkMode: settings => settings.isPro && settings.darkMode,
     /** The name that replaces the app mark on shares, or null. */
     selectShareName: settings => (settings.isPro ? settings.shareName : null),
@@ -18,5 +19,5 @@ export const settingsSlice = createSlice({
 });
 
 export const {settingsChanged} = settingsSlice.actions;
-export const {selectSettings, selectIsDarkMode, selectShareName} =
+export const {selectSettings, selectIsPro, selectIsDarkMode, selectShareName} =
   settingsSlice.selectors;

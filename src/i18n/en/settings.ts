@@ -1,1 +1,28 @@
-export const settings = {};
+export const settings = {
+  title: 'Settings',
+  proCard: {
+    offer: 'Pay once. No subscription.',
+    pending: 'Purchase waiting for approval',
+    owned: 'Yours for good. Thank you!',
+    unlock: 'Unlock',
+    unlocked: 'Unlocked',
+  },
+  sections: {board: 'Your board', backup: 'Backup', privacy: 'Privacy'},
+  defaultSport: {
+    label: 'Default sport',
+    description: 'New plays start on this court.',
+  },
+  shareName: {
+    label: 'Name on shares',
+    none: 'Not set',
+    field: 'Your name',
+    placeholder: 'Coach Ana',
+    description:
+      'Shown in place of the Chalkpoint mark on GIFs, videos and live links. Leave it empty to keep the mark.',
+    tooLong: 'Use %{maxLength} characters or fewer.',
+  },
+  darkMode: 'Dark mode',
+  partOfPro: 'Part of Pro',
+  stats: {label: 'Anonymous stats', description: 'No account, no identifier'},
+  version: 'Chalkpoint %{version}',
+};
