@@ -1,6 +1,6 @@
 import {findPath, getLastOrder} from 'domain/play/records';
 import type {Path, Play} from 'domain/play/types';
-import type {PlaybackStatus} from 'domain/playback/navigation';
+import type {PlaybackStatus} from 'domain/playback/clock';
 
 /** Decides which paths are emphasised, faded and hidden. */
 export interface Focus {

@@ -4,7 +4,7 @@ import {COLORS, TEAM_COLORS} from './colors';
 import {FONT_FAMILIES, type DisplayList, type PathShape} from './displayList';
 import {EQUIPMENT_PAINTERS} from './equipment';
 import {getRoundedRectData} from './pathData';
-import {drawCircle, drawPath, offsetPoint} from './shapes';
+import {drawCircle, drawPath, offsetPoint, ORIGIN} from './shapes';
 import {drawText} from './text/drawText';
 import {measureText, splitCharacters} from './text/measureText';
 import {splitWords} from './text/wrapText';
@@ -25,7 +25,7 @@ export const TOKEN_RADII_DP: Record<Token['kind'], number> = {
   basket: 15,
 };
 export const MARKER_RADIUS_DP = 12;
-export const SELECTION_MARGIN_DP = 7;
+const SELECTION_MARGIN_DP = 7;
 
 const MAX_INITIALS_LENGTH = 2;
 const NAME_TAG_FONT_SIZE = 10;
@@ -140,6 +140,20 @@ export function drawToken(
       : EQUIPMENT_PAINTERS[token.kind](center, scale)),
     ...drawNameTag(token, center, scale),
   ];
+}
+
+/** Returns a box centred on the origin that contains `token` drawn there, selected or not. */
+export function getTokenBounds(token: Token, scale: number): Rect {
+  const radius = (TOKEN_RADII_DP[token.kind] + SELECTION_MARGIN_DP) * scale + 1;
+  const nameTag = getNameTagRect(token, ORIGIN, scale);
+  const halfWidth = Math.max(radius, nameTag ? nameTag.width / 2 : 0);
+  const halfHeight = nameTag ? nameTag.y + nameTag.height : radius;
+  return {
+    x: -halfWidth,
+    y: -halfHeight,
+    width: 2 * halfWidth,
+    height: 2 * halfHeight,
+  };
 }
 
 /** Draws the hollow marker at which a move ends. */

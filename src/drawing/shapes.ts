@@ -2,6 +2,8 @@ import type {Point} from 'domain/geometry';
 import type {DisplayList, PathShape} from './displayList';
 import {getCircleData} from './pathData';
 
+export const ORIGIN: Point = {x: 0, y: 0};
+
 export type PathStyle = Omit<PathShape, 'kind' | 'd'>;
 
 export function drawPath(d: string, style: PathStyle): PathShape {

@@ -38,6 +38,6 @@ function renderShape(shape: Shape, index: number): ReactElement {
 }
 
 /** The SVG elements of a display list; must be inside an `Svg`. */
-export const Shapes = memo(function Shapes({shapes}: {shapes: DisplayList}) {
+export const Shapes = memo(({shapes}: {shapes: DisplayList}) => {
   return <>{shapes.map(renderShape)}</>;
 });

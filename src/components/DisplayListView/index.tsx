@@ -13,20 +13,16 @@ interface DisplayListViewProps {
 }
 
 /** Decorative: the view that contains it provides the accessible name. */
-export const DisplayListView = memo(function DisplayListView({
-  shapes,
-  width,
-  height,
-  x = 0,
-  y = 0,
-}: DisplayListViewProps) {
-  return (
-    <Svg
-      aria-hidden
-      width={width}
-      height={height}
-      viewBox={`${x} ${y} ${width} ${height}`}>
-      <Shapes shapes={shapes} />
-    </Svg>
-  );
-});
+export const DisplayListView = memo(
+  ({shapes, width, height, x = 0, y = 0}: DisplayListViewProps) => {
+    return (
+      <Svg
+        aria-hidden
+        width={width}
+        height={height}
+        viewBox={`${x} ${y} ${width} ${height}`}>
+        <Shapes shapes={shapes} />
+      </Svg>
+    );
+  },
+);

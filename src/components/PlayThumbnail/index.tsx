@@ -18,22 +18,27 @@ interface PlayThumbnailProps {
 const CORNER_RADIUS_WIDTHS = 0.14;
 const MAX_CORNER_RADIUS_DP = 18;
 
-export const PlayThumbnail = memo(function PlayThumbnail({
-  play,
-  width,
-  height = width / SURFACE_ASPECT_RATIO,
-}: PlayThumbnailProps) {
-  const {name: themeName} = useTheme();
-  const shapes = drawThumbnail(play, fitViewport({width, height}), themeName);
-  const tileStyle = {
+export const PlayThumbnail = memo(
+  ({
+    play,
     width,
-    height,
-    borderRadius: Math.min(MAX_CORNER_RADIUS_DP, width * CORNER_RADIUS_WIDTHS),
-    backgroundColor: getCourtColors(play.sport, themeName).surround,
-  };
-  return (
-    <View style={tileStyle}>
-      <DisplayListView shapes={shapes} width={width} height={height} />
-    </View>
-  );
-});
+    height = width / SURFACE_ASPECT_RATIO,
+  }: PlayThumbnailProps) => {
+    const {name: themeName} = useTheme();
+    const shapes = drawThumbnail(play, fitViewport({width, height}), themeName);
+    const tileStyle = {
+      width,
+      height,
+      borderRadius: Math.min(
+        MAX_CORNER_RADIUS_DP,
+        width * CORNER_RADIUS_WIDTHS,
+      ),
+      backgroundColor: getCourtColors(play.sport, themeName).surround,
+    };
+    return (
+      <View style={tileStyle}>
+        <DisplayListView shapes={shapes} width={width} height={height} />
+      </View>
+    );
+  },
+);

@@ -2,24 +2,6 @@ import {findPath, getLastOrder} from '../play/records';
 import type {Play} from '../play/types';
 import {getStepEndMs, type Moment, type Timeline} from './timeline';
 
-export type PlaybackStatus = 'stopped' | 'playing' | 'paused';
-
-export const PLAYBACK_SPEEDS = [1, 2, 0.5] as const;
-export type PlaybackSpeed = (typeof PLAYBACK_SPEEDS)[number];
-
-/** How long a looping play holds its last frame before it restarts. */
-export const LOOP_HOLD_MS = 900;
-
-export function getNextSpeed(speed: PlaybackSpeed): PlaybackSpeed {
-  const nextIndex = PLAYBACK_SPEEDS.indexOf(speed) + 1;
-  return PLAYBACK_SPEEDS[nextIndex % PLAYBACK_SPEEDS.length];
-}
-
-/** Returns where Play starts from: `timeMs`, or the beginning if the play has ended. */
-export function getResumeTimeMs(timeline: Timeline, timeMs: number): number {
-  return timeMs >= timeline.durationMs ? 0 : timeMs;
-}
-
 /** Returns the first step end after `timeMs`; from the end of the play, that of step 1. */
 export function getNextShotMoment(timeline: Timeline, timeMs: number): Moment {
   const step = timeline.steps.find(other => getStepEndMs(other) > timeMs);

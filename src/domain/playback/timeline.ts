@@ -25,7 +25,6 @@ export interface TimelineStep extends Step {
 
 export interface TimelineCue {
   id: string;
-  label: string;
   window: CueWindow | null;
 }
 
@@ -76,7 +75,6 @@ export function buildTimeline(play: Play): Timeline {
 
   const cues = getCues(play).map(cue => ({
     id: cue.id,
-    label: cue.label,
     window: getCueWindow(play, playSteps, cue),
   }));
   return {durationMs, steps, startPositions, cues};

@@ -1,1 +1,17 @@
-export const playback = {};
+export const playback = {
+  play: 'Play',
+  pause: 'Pause',
+  stop: 'Stop',
+  nextShot: 'Next shot',
+  previousShot: 'Previous shot',
+  loop: 'Loop',
+  speed: 'Speed %{speed}×',
+  speedValue: '%{speed}×',
+  position: 'Playback position',
+  durationSuffix: ' / %{seconds} s',
+  footwork: 'Move',
+  step: 'Step %{number} of %{stepCount}: %{name}',
+  empty: 'Draw a shot or a move to play it',
+  nothingToPlay: 'This play has no shots or moves',
+  animation: 'Animation of %{title}',
+};

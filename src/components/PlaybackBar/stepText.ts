@@ -1,0 +1,23 @@
+import {getCues} from 'domain/play/records';
+import type {Step} from 'domain/play/steps';
+import type {Play} from 'domain/play/types';
+import {translate} from 'i18n';
+
+export function getStepName({shot}: Step): string {
+  return translate(
+    shot ? `common.shotType.${shot.shotType}` : 'playback.footwork',
+  );
+}
+
+/** Returns what a screen reader says for step `order`: its number, its name and its cues. */
+export function describeStep(play: Play, steps: Step[], order: number): string {
+  const summary = translate('playback.step', {
+    number: order + 1,
+    stepCount: steps.length,
+    name: getStepName(steps[order]),
+  });
+  const cueTexts = getCues(play)
+    .filter(cue => cue.timing?.order === order)
+    .map(cue => cue.label);
+  return [summary, ...cueTexts].join('. ');
+}
