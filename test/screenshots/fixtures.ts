@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import path from 'node:path';
+import {findAccessibilityProblems} from '../e2e/support/accessibility';
 import {PROJECT_ROOT} from '../e2e/support/browserConfig';
 import {test as base, expect} from '../e2e/support/fixtures';
 
@@ -41,14 +41,7 @@ export const test = base.extend<Fixtures & ScreenshotOptions>({
           `${name}.png`,
         ),
       });
-      const {violations} = await new AxeBuilder({page})
-        .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
-        // These two concern the browser's tab order, which a phone does not have.
-        .disableRules(['aria-hidden-focus', 'scrollable-region-focusable'])
-        .analyze();
-      const problems = violations.flatMap(({id, nodes}) =>
-        nodes.map(node => `${id}: ${node.failureSummary} ${node.html}`),
-      );
+      const problems = await findAccessibilityProblems(page);
       expect.soft(problems, `accessibility of ${name}`).toEqual([]);
     }),
 });

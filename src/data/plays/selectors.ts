@@ -32,3 +32,7 @@ export function selectCanRedo(
 ): boolean {
   return history?.playId === playId && history.future.length > 0;
 }
+
+export function selectHasPlays(state: State): boolean {
+  return selectPlaySummaries(state).length > 0;
+}

@@ -1,1 +1,41 @@
-export const playbook = {};
+export const playbook = {
+  title: 'Playbook',
+  patterns: 'Patterns',
+  newPlay: 'New play',
+  search: 'Search plays and cues',
+  clearSearch: 'Clear search',
+  sportFilter: 'Sport',
+  allSports: 'All',
+  empty: {
+    title: 'No plays yet',
+    message: 'Drop two players, drag a shot, and watch the point play out.',
+    panelMessage: 'This play appears here as soon as you draw on it.',
+    startFromPattern: 'Start from a pattern',
+  },
+  noResults: {
+    title: 'No plays found',
+    forQuery: 'No title, situation or cue matches “%{query}”.',
+    forSport: 'You have no plays for this sport yet.',
+    showAll: 'Show all plays',
+  },
+  updated: {now: 'Now', minutes: '%{count} min', hours: '%{count} h'},
+  actions: {
+    label: 'More for %{title}',
+    duplicate: 'Duplicate',
+    duplicateDescription: 'Try a variation and keep this one',
+    deleteDescription: 'You can undo this for 5 seconds',
+  },
+  copyTitle: '%{title} copy',
+  deleted: 'Deleted “%{title}”',
+  readFailed: "Couldn't read this play. Try again.",
+  start: {
+    format: 'Format',
+    blank: 'Blank court',
+    blankDescription: 'Draw your own point',
+    pattern: 'Pattern',
+    patternDescription: 'Start from a proven play',
+    drillDescription: 'Basket, cones and targets',
+    playTitle: '%{sport} play',
+    drillTitle: '%{sport} drill',
+  },
+};

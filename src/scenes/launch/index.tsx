@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {AppMark} from 'components/AppMark';
 import {Button} from 'components/Button';
 import {EmptyState} from 'components/EmptyState';
 import {Screen} from 'components/Screen';
@@ -44,8 +45,9 @@ export function LaunchScene({status, onRetry}: LaunchSceneProps): ReactElement {
       <View
         accessible
         role="progressbar"
-        aria-label={translate('storage.loading')}
-      />
+        aria-label={translate('storage.loading')}>
+        <AppMark size={96} />
+      </View>
       {status === 'slow' && (
         <Text role="status" color="textSecondary" style={styles.message}>
           {translate('storage.slowLoad')}
