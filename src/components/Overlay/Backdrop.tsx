@@ -14,6 +14,8 @@ import {useOverlayState} from './OverlayLayer';
 
 interface BackdropProps {
   alignment: 'bottom' | 'center';
+  /** Leaves the screen behind undimmed. */
+  isTransparent?: boolean;
   /** Called by a tap on the scrim, Android's back button and the screen reader's escape gesture. */
   onDismiss: () => void;
   children: ReactNode;
@@ -22,6 +24,7 @@ interface BackdropProps {
 /** The scrim behind a sheet or dialog. Keeps `children` clear of the keyboard and the status bar. */
 export function Backdrop({
   alignment,
+  isTransparent = false,
   onDismiss,
   children,
 }: BackdropProps): ReactElement {
@@ -47,7 +50,11 @@ export function Backdrop({
   return (
     <View onAccessibilityEscape={onDismiss} style={styles.fill}>
       <Animated.View
-        style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
+        style={[
+          StyleSheet.absoluteFill,
+          !isTransparent && styles.scrim,
+          scrimStyle,
+        ]}>
         <Pressable
           testID="scrim"
           aria-hidden
