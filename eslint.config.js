@@ -63,6 +63,8 @@ module.exports = [
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       // `void promise` marks a promise that is deliberately not awaited.
       'no-void': 'off',
+      // Render callbacks, such as the argument of openOverlay, are called rather than mounted.
+      'react/no-unstable-nested-components': ['error', {allowAsProps: true}],
     },
   },
   {

@@ -31,7 +31,7 @@ function putPlay(state: PlaysState, play: Play): void {
 
 /** Stores `play` as its newest revision and returns the revision that it replaces. */
 function putRevision(state: PlaysState, play: Play, nowMs: number): Play {
-  const previous = (original(state) as PlaysState).documents[play.id];
+  const previous = original(state).documents[play.id];
   const updatedAtMs = Math.max(nowMs, Date.parse(previous.updatedAt) + 1);
   putPlay(state, {...play, updatedAt: new Date(updatedAtMs).toISOString()});
   return previous;
@@ -42,7 +42,7 @@ function moveInHistory(
   source: 'past' | 'future',
   nowMs: number,
 ): void {
-  const play = (original(state) as PlaysState).history?.[source].at(-1);
+  const play = original(state).history?.[source].at(-1);
   if (state.history && play) {
     state.history[source].pop();
     state.history[source === 'past' ? 'future' : 'past'].push(
@@ -80,7 +80,7 @@ export const playsSlice = createSlice({
     playEdited: {
       prepare: addCurrentTime<Play>,
       reducer(state, {payload: play, meta}: TimedAction<Play>) {
-        const {documents, history} = original(state) as PlaysState;
+        const {documents, history} = original(state);
         if (documents[play.id] === undefined || documents[play.id] === play) {
           return;
         }

@@ -38,7 +38,7 @@ async function accessRows(
           : IDBKeyRange.bound(keyPrefix, `${keyPrefix}\uffff`);
       const [keys, texts] = await Promise.all([
         waitForRequest(store.getAllKeys(range)),
-        waitForRequest<string[]>(store.getAll(range)),
+        waitForRequest(store.getAll(range) as IDBRequest<string[]>),
       ]);
       await completion;
       database.close();
