@@ -15,8 +15,8 @@ constexpr size_t kMaxColorCount = 255;
 int getSquaredDistance(uint32_t first, uint32_t second) {
   int sum = 0;
   for (int shift = 0; shift <= 16; shift += 8) {
-    const int difference = static_cast<int>(first >> shift & 0xFF) -
-        static_cast<int>(second >> shift & 0xFF);
+    const int difference =
+        static_cast<int>(first >> shift & 0xFF) - static_cast<int>(second >> shift & 0xFF);
     sum += difference * difference;
   }
   return sum;
@@ -24,12 +24,10 @@ int getSquaredDistance(uint32_t first, uint32_t second) {
 
 } // namespace
 
-ColorPalette::ColorPalette(std::vector<uint32_t> colors)
-    : colors_(std::move(colors)) {
+ColorPalette::ColorPalette(std::vector<uint32_t> colors) : colors_(std::move(colors)) {
   if (colors_.empty() || colors_.size() > kMaxColorCount) {
     throw std::invalid_argument(
-        "palette must have 1 to 255 colours; got " +
-        std::to_string(colors_.size()));
+        "palette must have 1 to 255 colours; got " + std::to_string(colors_.size()));
   }
   // Every slot starts as a valid entry for black, so no slot is ever "empty".
   cache_.assign(size_t{1} << kCacheBitCount, searchNearestIndex(0));

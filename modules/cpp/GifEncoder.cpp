@@ -16,8 +16,8 @@ constexpr int kMaxDelaySeconds = 655;
 int requireInRange(const char* name, int value, int maximum) {
   if (value < 1 || value > maximum) {
     throw std::invalid_argument(
-        std::string(name) + " must be 1 to " + std::to_string(maximum) +
-        "; got " + std::to_string(value));
+        std::string(name) + " must be 1 to " + std::to_string(maximum) + "; got " +
+        std::to_string(value));
   }
   return value;
 }
@@ -39,10 +39,8 @@ uint32_t readColor(const uint8_t* pixel) {
 GifEncoder::GifEncoder(const GifOptions& options)
     : widthPx_(requireInRange("widthPx", options.widthPx, kMaxSidePx)),
       heightPx_(requireInRange("heightPx", options.heightPx, kMaxSidePx)),
-      framesPerSecond_(requireInRange(
-          "framesPerSecond",
-          options.framesPerSecond,
-          kMaxFramesPerSecond)),
+      framesPerSecond_(
+          requireInRange("framesPerSecond", options.framesPerSecond, kMaxFramesPerSecond)),
       palette_(options.palette),
       transparentIndex_(static_cast<uint8_t>(options.palette.size())),
       indexBitCount_(getIndexBitCount(transparentIndex_)),
@@ -54,17 +52,13 @@ GifEncoder::GifEncoder(const GifOptions& options)
   writeHeader();
 }
 
-void GifEncoder::appendFrame(
-    const uint8_t* rgba,
-    size_t byteCount,
-    int repeatCount) {
+void GifEncoder::appendFrame(const uint8_t* rgba, size_t byteCount, int repeatCount) {
   if (byteCount != previousRgba_.size()) {
     throw std::invalid_argument(
         "byteCount must be " + std::to_string(previousRgba_.size()) + "; got " +
         std::to_string(byteCount));
   }
-  requireInRange(
-      "repeatCount", repeatCount, kMaxDelaySeconds * framesPerSecond_);
+  requireInRange("repeatCount", repeatCount, kMaxDelaySeconds * framesPerSecond_);
   const Region region = updateIndices(rgba);
   writeImage(region, advanceClock(repeatCount));
 }
@@ -122,8 +116,7 @@ GifEncoder::Region GifEncoder::updateIndices(const uint8_t* rgba) {
     for (int x = 0; x < widthPx_; x++) {
       const uint8_t* pixel = row + x * kBytesPerPixel;
       const uint8_t* previousPixel = previousRow + x * kBytesPerPixel;
-      if (!isFirstFrame &&
-          std::memcmp(pixel, previousPixel, kBytesPerPixel) == 0) {
+      if (!isFirstFrame && std::memcmp(pixel, previousPixel, kBytesPerPixel) == 0) {
         continue;
       }
       const uint8_t index = palette_.findNearestIndex(readColor(pixel));
@@ -164,8 +157,7 @@ void GifEncoder::writeImage(const Region& region, int delayCentiseconds) {
     for (int x = region.left; x < region.right; x++) {
       // An unchanged pixel decodes the same as transparent or as its colour.
       const uint8_t index = nextRow[x];
-      lzwEncoder_.appendPixel(
-          index == shownRow[x] ? transparentIndex_ : index, index);
+      lzwEncoder_.appendPixel(index == shownRow[x] ? transparentIndex_ : index, index);
       shownRow[x] = index;
     }
   }

@@ -55,8 +55,7 @@ class LzwEncoder {
   uint32_t& findSlot(uint8_t index) {
     const uint32_t key = getKey(index);
     uint32_t position = (key * 2654435761u) >> (32 - kSlotBitCount);
-    while (slots_[position] != kEmptySlot &&
-           slots_[position] >> kMaxCodeBitCount != key) {
+    while (slots_[position] != kEmptySlot && slots_[position] >> kMaxCodeBitCount != key) {
       position = (position + 1) & ((1u << kSlotBitCount) - 1);
     }
     return slots_[position];

@@ -29,19 +29,15 @@ void encodeStandardInput(const chalkpoint::GifOptions& options) {
   };
 
   std::unique_ptr<chalkpoint::GifEncoder> encoder;
-  measureStep(
-      [&] { encoder = std::make_unique<chalkpoint::GifEncoder>(options); });
+  measureStep([&] { encoder = std::make_unique<chalkpoint::GifEncoder>(options); });
   int32_t repeatCount = 0;
   while (std::fread(&repeatCount, sizeof repeatCount, 1, stdin) == 1) {
     const size_t byteCount = std::fread(rgba.data(), 1, rgba.size(), stdin);
-    measureStep(
-        [&] { encoder->appendFrame(rgba.data(), byteCount, repeatCount); });
+    measureStep([&] { encoder->appendFrame(rgba.data(), byteCount, repeatCount); });
   }
   measureStep([&] { encoder->finish(); });
   std::printf(
-      "{\"encodeMs\": %f, \"allocatedBytes\": %zu}\n",
-      encodeDuration.count(),
-      allocatedByteCount);
+      "{\"encodeMs\": %f, \"allocatedBytes\": %zu}\n", encodeDuration.count(), allocatedByteCount);
 }
 
 } // namespace
@@ -76,8 +72,7 @@ int main(int argumentCount, char** arguments) {
         std::stoi(arguments[4]),
         {}};
     for (int index = 5; index < argumentCount; index++) {
-      options.palette.push_back(
-          static_cast<uint32_t>(std::stoul(arguments[index], nullptr, 16)));
+      options.palette.push_back(static_cast<uint32_t>(std::stoul(arguments[index], nullptr, 16)));
     }
     encodeStandardInput(options);
   } catch (const std::exception& error) {
