@@ -6,7 +6,7 @@
     <meta name="robots" content="noindex">
     <meta name="theme-color" content="#F4F6F0">
     <title>{% block title %}{% endblock %} · Chalkpoint</title>
-    <link rel="icon" href="/static/favicon.svg" type="image/svg+xml">
+    <link rel="icon" href="/static/favicon.png">
     <link rel="apple-touch-icon" href="/static/apple-touch-icon.png">
     {% for stylesheet in assets.css %}
     <link rel="stylesheet" href="/{{ stylesheet }}">

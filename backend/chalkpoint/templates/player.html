@@ -15,7 +15,7 @@
     <meta property="og:image" content="{{ url_for('static', path='link-preview-' ~ play.sport ~ '.png') }}">
     <meta property="og:image:width" content="1200">
     <meta property="og:image:height" content="630">
-    <meta property="og:image:alt" content="A play drawn on a {{ play.sport }} court">
+    <meta property="og:image:alt" content="A {{ play.sport }} court">
     <meta name="twitter:card" content="summary_large_image">
     <script type="module" src="/{{ assets.file }}"></script>
 {% endblock %}
