@@ -13,14 +13,17 @@ from chalkpoint.middleware.default_headers import DefaultHeadersMiddleware
 from chalkpoint.rate_limiter import RateLimiter
 from chalkpoint.routers import app_links, events, health, pages, shares
 from chalkpoint.settings import Settings
+from chalkpoint.share_store import ShareStore
 from chalkpoint.static_files import mount_static_files
 
 
 def create_app(settings: Settings | None = None) -> FastAPI:
     settings = settings or Settings()
+    database = Database(settings)
     resources = AppResources(
         settings=settings,
-        database=Database(settings),
+        database=database,
+        share_store=ShareStore(database),
         share_rate_limiter=RateLimiter(settings.shares_per_minute),
         event_rate_limiter=RateLimiter(settings.events_per_minute),
     )
@@ -28,7 +31,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     @asynccontextmanager
     async def close_database_on_shutdown(_: FastAPI) -> AsyncIterator[None]:
         yield
-        await resources.database.close()
+        await database.close()
 
     app = FastAPI(
         title="Chalkpoint",

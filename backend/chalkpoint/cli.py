@@ -12,7 +12,7 @@ from chalkpoint.app import create_app
 from chalkpoint.database import Database, DatabaseUnavailableError
 from chalkpoint.migration import migrate_database
 from chalkpoint.settings import Settings
-from chalkpoint.share_store import delete_share
+from chalkpoint.share_store import ShareStore
 
 
 def create_parser() -> argparse.ArgumentParser:
@@ -47,7 +47,7 @@ async def run_delete_share(settings: Settings, share_id_or_link: str) -> None:
     share_id = urlsplit(share_id_or_link.strip()).path.rstrip("/").rpartition("/")[2]
     database = Database(settings)
     try:
-        is_deleted = await delete_share(database, share_id)
+        is_deleted = await ShareStore(database).delete_share(share_id)
     finally:
         await database.close()
     if not is_deleted:

@@ -7,6 +7,10 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_en
 
 from chalkpoint.settings import Settings
 
+# A timeout makes the driver close its connection gracefully, which itself waits for the
+# unresponsive server. A second cancellation after this delay abandons the connection.
+CLOSE_TIMEOUT_SECONDS = 0.5
+
 
 class DatabaseUnavailableError(Exception):
     """PostgreSQL refused the connection, closed it, or did not respond within the timeout."""
@@ -50,7 +54,10 @@ class Database:
         `pool_pre_ping` adds to every request.
         """
         try:
-            async with asyncio.timeout(self._timeout_seconds):
+            async with (
+                asyncio.timeout(self._timeout_seconds + CLOSE_TIMEOUT_SECONDS),
+                asyncio.timeout(self._timeout_seconds),
+            ):
                 try:
                     return await self._execute_once(statement, parameters)
                 except DatabaseUnavailableError:

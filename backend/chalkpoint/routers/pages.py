@@ -5,9 +5,8 @@ from fastapi import APIRouter, Request, Response, status
 from fastapi.responses import RedirectResponse
 
 from chalkpoint.database import DatabaseUnavailableError
-from chalkpoint.dependencies import DatabaseDependency, SettingsDependency
+from chalkpoint.dependencies import SettingsDependency, ShareStoreDependency
 from chalkpoint.page_rendering import render_error_page, render_page
-from chalkpoint.share_store import find_share
 
 # Link preview crawlers send HEAD before GET.
 PAGE_METHODS = ["GET", "HEAD"]
@@ -18,10 +17,10 @@ router = APIRouter(include_in_schema=False)
 
 @router.api_route("/p/{share_id}", methods=PAGE_METHODS)
 async def get_player_page(
-    share_id: str, request: Request, database: DatabaseDependency, settings: SettingsDependency
+    share_id: str, request: Request, store: ShareStoreDependency, settings: SettingsDependency
 ) -> Response:
     try:
-        share = await find_share(database, share_id)
+        share = await store.find_share(share_id)
     except DatabaseUnavailableError as error:
         logger.warning("The database is unavailable: %s", error)
         return render_error_page(request, status.HTTP_503_SERVICE_UNAVAILABLE)
