@@ -25,7 +25,7 @@ export function getShadowPoint(
   symbolScale: number,
 ): Point {
   'worklet';
-  return offsetPoint(point, 1 + 15 * height, 1.5 + 24 * height, symbolScale);
+  return offsetPoint(point, 1 + 22 * height, 1.5 + 26 * height, symbolScale);
 }
 
 export function getBallPose(ball: Ball, viewport: Viewport): Pose {

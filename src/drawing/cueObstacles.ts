@@ -22,7 +22,9 @@ export interface Obstacle extends Rect {
 }
 
 export const OBSTACLE_WEIGHTS = {
-  label: 12,
+  /** A label that is on screen at the same time in playback, not only on the stopped board. */
+  concurrentLabel: 60,
+  label: 8,
   cueDot: 30,
   token: 10,
   mark: 2,

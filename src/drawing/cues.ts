@@ -1,10 +1,10 @@
 import {COLORS} from './colors';
-import {getNearestPointInRect, type CueLayout} from './cueLayout';
+import type {CueLayout} from './cueLayout';
 import type {DisplayList} from './displayList';
 import {getPolylineData, getRoundedRectData} from './pathData';
 import {drawCircle, drawPath} from './shapes';
 import {drawTextBlock, measureBlockHeight} from './text/drawText';
-import {inflateRect, type Rect} from './viewport';
+import {getNearestPointInRect, inflateRect, type Rect} from './viewport';
 
 const DOT_RADIUS_DP = 4;
 const SELECTED_DOT_RING_RADIUS_DP = 12;

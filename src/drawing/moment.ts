@@ -20,7 +20,8 @@ import {drawCourt} from './court';
 import {layOutCues} from './cueLayout';
 import {drawCue} from './cues';
 import type {DisplayList} from './displayList';
-import {getVisiblePaths} from './focus';
+import {getVisiblePaths, type Focus} from './focus';
+import {drawHandles, getPathHandles} from './handles';
 import {getRectData} from './pathData';
 import {drawPlayPath} from './paths';
 import {drawEquipment, drawToken} from './pieces';
@@ -36,7 +37,16 @@ export interface MomentLayers {
 export interface MomentRenderer {
   timeline: Timeline;
   drawMoment: (timeMs: number) => MomentLayers;
+  /** Draws the stopped play: numbered paths and all cues, with the pieces at their start. */
+  drawOverview: () => MomentLayers;
 }
+
+/** A long play shows its first three steps at full strength. */
+const OVERVIEW_FOCUS: Focus = {
+  status: 'stopped',
+  activeOrder: 1,
+  selectedId: null,
+};
 
 function drawMotionEffects(
   {ball, pulse}: PlayState,
@@ -87,35 +97,35 @@ export function createMomentRenderer(
     ...drawCourt(play.sport, viewport, theme),
     ...drawEquipment(getEquipment(play), viewport),
   ];
-  const pathShapes = new Map(
-    play.paths.map(path => [path, drawPlayPath(play, path, viewport, false)]),
-  );
   const backgrounds: DisplayList[] = [];
 
-  const drawBackground = (activeOrder: number): DisplayList => [
+  const drawBackground = (focus: Focus): DisplayList => [
     ...court,
-    ...getVisiblePaths(play, {
-      status: 'playing',
-      activeOrder,
-      selectedId: null,
-    }).flatMap(({path, alpha}) =>
-      fadeShapes(pathShapes.get(path) ?? [], alpha),
+    ...getVisiblePaths(play, focus).flatMap(({path, alpha}) =>
+      fadeShapes(
+        drawPlayPath(play, path, viewport, focus.status === 'stopped'),
+        alpha,
+      ),
     ),
+    ...drawHandles(play, getPathHandles(play, viewport, focus), viewport, null),
   ];
+
+  const drawPlayers = ({players}: PlayState): DisplayList =>
+    getPlayers(play).flatMap(player =>
+      drawToken(player, projectPoint(viewport, players[player.id]), scale),
+    );
 
   const drawMoment = (timeMs: number): MomentLayers => {
     const state = getPlayStateAt(timeline, timeMs);
-    backgrounds[state.order] ??= drawBackground(state.order);
+    backgrounds[state.order] ??= drawBackground({
+      status: 'playing',
+      activeOrder: state.order,
+      selectedId: null,
+    });
     return {
       background: backgrounds[state.order],
       foreground: [
-        ...getPlayers(play).flatMap(player =>
-          drawToken(
-            player,
-            projectPoint(viewport, state.players[player.id]),
-            scale,
-          ),
-        ),
+        ...drawPlayers(state),
         ...cues.flatMap(({id, shapes}) =>
           fadeShapes(shapes, state.cueOpacities[id]),
         ),
@@ -125,5 +135,17 @@ export function createMomentRenderer(
     };
   };
 
-  return {timeline, drawMoment};
+  const drawOverview = (): MomentLayers => {
+    const state = getPlayStateAt(timeline, 0);
+    return {
+      background: drawBackground(OVERVIEW_FOCUS),
+      foreground: [
+        ...drawPlayers(state),
+        ...cues.flatMap(({shapes}) => shapes),
+        ...drawBallAndShadow(state, viewport),
+      ],
+    };
+  };
+
+  return {timeline, drawMoment, drawOverview};
 }

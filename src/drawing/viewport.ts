@@ -87,3 +87,10 @@ export function inflateRect(rect: Rect, margin: number): Rect {
     height: rect.height + 2 * margin,
   };
 }
+
+export function getNearestPointInRect(rect: Rect, point: Point): Point {
+  return {
+    x: clamp(point.x, rect.x, rect.x + rect.width),
+    y: clamp(point.y, rect.y, rect.y + rect.height),
+  };
+}

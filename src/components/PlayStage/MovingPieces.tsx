@@ -4,7 +4,7 @@ import {
   useDerivedValue,
   type DerivedValue,
 } from 'react-native-reanimated';
-import type {Playback} from 'components/playback/usePlayback';
+import type {Playhead} from 'components/playback/Playhead';
 import {getPlayers} from 'domain/play/records';
 import type {Player} from 'domain/play/types';
 import {getPlayStateAt, type PlayState} from 'domain/playback/timeline';
@@ -63,7 +63,7 @@ function TimedCue({layout, isSelected, state}: TimedCueProps) {
 }
 
 interface MovingPiecesProps
-  extends LayerProps, Pick<Playback, 'timeline' | 'timeMs'> {
+  extends LayerProps, Pick<Playhead, 'timeline' | 'timeMs'> {
   cueLayouts: CueLayout[];
   isBallHidden: boolean;
 }

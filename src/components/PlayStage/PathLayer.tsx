@@ -2,7 +2,7 @@ import {memo, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg from 'react-native-svg';
 import {Shapes} from 'components/DisplayListView/Shapes';
-import type {Playback} from 'components/playback/usePlayback';
+import type {Playhead} from 'components/playback/Playhead';
 import {usePlayheadOrder} from 'components/playback/usePlayheadOrder';
 import type {Path, Play} from 'domain/play/types';
 import {getVisiblePaths, type Focus} from 'drawing/focus';
@@ -36,7 +36,7 @@ const PathShapes = memo(
 );
 
 interface PathLayerProps extends LayerProps {
-  playback: Playback;
+  playback: Playhead;
   activeOrder: number;
 }
 

@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {Playback} from 'components/playback/usePlayback';
+import type {Playhead} from 'components/playback/Playhead';
 import {resolveOrder, type ActiveOrder} from 'domain/play/ball';
 import type {Play} from 'domain/play/types';
 import type {CueLayout} from 'drawing/cueLayout';
@@ -15,7 +15,7 @@ export {PieceView} from './PieceView';
 
 interface PlayStageProps {
   play: Play;
-  playback: Playback;
+  playback: Playhead;
   viewport: Viewport;
   /** `layOutCues(play, viewport)`; the caller computes it, since it also hit-tests the labels. */
   cueLayouts: CueLayout[];

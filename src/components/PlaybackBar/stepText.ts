@@ -1,6 +1,6 @@
-import {getCues} from 'domain/play/records';
 import type {Step} from 'domain/play/steps';
 import type {Play} from 'domain/play/types';
+import {getStepCueTexts} from 'domain/playback/cueWindow';
 import {translate} from 'i18n';
 
 export function getStepName({shot}: Step): string {
@@ -16,8 +16,5 @@ export function describeStep(play: Play, steps: Step[], order: number): string {
     stepCount: steps.length,
     name: getStepName(steps[order]),
   });
-  const cueTexts = getCues(play)
-    .filter(cue => cue.timing?.order === order)
-    .map(cue => cue.label);
-  return [summary, ...cueTexts].join('. ');
+  return [summary, ...getStepCueTexts(play, order)].join('. ');
 }

@@ -6,7 +6,6 @@ import {
   getNextSpeed,
   getResumeTimeMs,
   type PlaybackSpeed,
-  type PlaybackStatus,
 } from 'domain/playback/clock';
 import {
   getNextShotMoment,
@@ -17,8 +16,8 @@ import {
   getMomentAt,
   getTimeAtMoment,
   type Moment,
-  type Timeline,
 } from 'domain/playback/timeline';
+import type {Playhead} from './Playhead';
 import {useClock} from './useClock';
 
 type Transport =
@@ -27,14 +26,9 @@ type Transport =
 
 const STOPPED: Transport = {mode: 'stopped'};
 
-export interface Playback {
+export interface Playback extends Playhead {
   play: Play;
-  timeline: Timeline;
-  /** Changes on the UI thread, without a render. Past the duration during a loop's hold. */
   timeMs: SharedValue<number>;
-  status: PlaybackStatus;
-  /** Null unless paused; also null while the scrubber is dragged. */
-  pausedMoment: Moment | null;
   speed: PlaybackSpeed;
   isLooping: boolean;
   start: () => void;

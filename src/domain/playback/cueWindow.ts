@@ -1,5 +1,5 @@
 import {clamp} from '../geometry';
-import {findPath} from '../play/records';
+import {findPath, getCues} from '../play/records';
 import type {Step} from '../play/steps';
 import type {Cue, Play} from '../play/types';
 
@@ -51,4 +51,26 @@ export function getCueOpacity(
     return 0;
   }
   return clamp(1 - (timeMs - window.endMs) / CUE_FADE_DURATION_MS, 0, 1);
+}
+
+/** Returns whether two cues are ever on screen together during playback. */
+export function areConcurrent(
+  first: CueWindow | null,
+  second: CueWindow | null,
+): boolean {
+  return (
+    first === null ||
+    second === null ||
+    Math.max(first.startMs, second.startMs) <
+      Math.min(first.endMs, second.endMs) + CUE_FADE_DURATION_MS
+  );
+}
+
+/** Returns the texts of the cues that appear during step `order`, earliest first. */
+export function getStepCueTexts(play: Play, order: number): string[] {
+  const getFraction = (cue: Cue) => cue.timing?.fraction ?? 0;
+  return getCues(play)
+    .filter(cue => cue.timing?.order === order)
+    .sort((first, second) => getFraction(first) - getFraction(second))
+    .map(cue => cue.label);
 }

@@ -12,6 +12,11 @@ export const playback = {
   footwork: 'Move',
   step: 'Step %{number} of %{stepCount}: %{name}',
   empty: 'Draw a shot or a move to play it',
-  nothingToPlay: 'This play has no shots or moves',
   animation: 'Animation of %{title}',
+  link: {
+    ball: 'Ball',
+    player: 'Player %{label}',
+    empty: 'This play has no shots or moves',
+    keyboardHint: 'Space plays or pauses. ← and → go shot by shot. Esc stops.',
+  },
 };

@@ -1,0 +1,3 @@
+@import '../shared/fonts.css';
+@import './page.css';
+@import './playback.css';
