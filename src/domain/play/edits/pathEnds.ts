@@ -51,12 +51,12 @@ export function movePathEnd(play: Play, pathId: string, end: Point): Play {
     : commitEdit(play, replacePath(play, moved));
 }
 
-/** Moves the point where a padel rebound comes to rest, within the walls and on the same side. */
+/** Moves the point where a padel rebound comes to rest. It stays on its side, but a smash may clear the side fence. */
 export function moveReboundEnd(play: Play, shotId: string, point: Point): Play {
   const shot = findShot(play, shotId);
   if (!shot?.reboundEnd) {
     return play;
   }
-  const reboundEnd = clampToSide(play.sport, point, getSide(shot.end));
-  return replaceShotEnd(play, {...shot, reboundEnd});
+  const {y} = clampToSide(play.sport, point, getSide(shot.end));
+  return replaceShotEnd(play, {...shot, reboundEnd: {x: point.x, y}});
 }
