@@ -1,0 +1,109 @@
+import {useState, type ReactElement, type ReactNode} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {PlaybackBar} from 'components/PlaybackBar';
+import {getCourtColors} from 'drawing/colors';
+import type {Size} from 'drawing/viewport';
+import type {HapticKind} from 'services/Haptics';
+import {useTheme, useWindowSizeClass} from 'theme';
+import type {BoardAction} from '../boardAction';
+import {Inspector} from '../Inspector';
+import type {PlayMenuAction} from '../PlayMenu';
+import type {PlayHistory} from '../usePlayHistory';
+import {BoardHeader} from './BoardHeader';
+import {Stage} from './Stage';
+import {useStyles} from './styles';
+import {useBoardEditorViewModel} from './useBoardEditorViewModel';
+import {useHints, type HintStore} from './useHints';
+import {usePlayActions} from './usePlayActions';
+
+/** In a narrower header, a fourth button would leave no room for the title. */
+const MIN_HEADER_PLAY_WIDTH_DP = 360;
+
+interface BoardEditorProps {
+  history: PlayHistory;
+  /** Playback pauses when this turns false. */
+  isFocused?: boolean;
+  onBack?: () => void;
+  triggerHaptic?: (kind: HapticKind) => void;
+  hints?: HintStore;
+  /** Trailing header controls, in the `onDark` colours. */
+  headerActions?: ReactNode;
+  menuActions?: PlayMenuAction[];
+  /** The first buttons of the left rail, which tablets have. */
+  railActions?: BoardAction[];
+}
+
+/** The whole editor. It knows nothing of navigation, services or storage, so the web board reuses it. */
+export function BoardEditor({
+  history,
+  isFocused = true,
+  onBack,
+  triggerHaptic,
+  hints,
+  headerActions,
+  menuActions = [],
+  railActions = [],
+}: BoardEditorProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isCompact = useWindowSizeClass() === 'compact';
+  const [stageSize, setStageSize] = useState<Size | null>(null);
+  const {findHint, completeHint} = useHints(history.play, hints);
+  const {mirrorAction, openMenu} = usePlayActions(history, menuActions);
+  const viewModel = useBoardEditorViewModel({
+    history,
+    isFocused,
+    triggerHaptic,
+    onEdit: completeHint,
+  });
+  const {play, playback, focus, tool, textEntry} = viewModel;
+  const {surround} = getCourtColors(play.sport, useTheme().name);
+  const width = stageSize?.width ?? Infinity;
+  const inspectedId = textEntry.entry ? null : focus.selectedId;
+
+  return (
+    <View style={[styles.editor, {paddingBottom: insets.bottom}]}>
+      <BoardHeader
+        history={history}
+        onBack={onBack}
+        onOpenMenu={() => {
+          playback.pause();
+          openMenu();
+        }}
+        onPlay={
+          width >= MIN_HEADER_PLAY_WIDTH_DP
+            ? viewModel.playFromStart
+            : undefined
+        }>
+        {headerActions}
+      </BoardHeader>
+      <View
+        onLayout={({nativeEvent: {layout}}) => {
+          // A screen that another one covers can report an empty layout.
+          if (layout.width > 0 && layout.height > 0) {
+            setStageSize({width: layout.width, height: layout.height});
+          }
+        }}
+        style={[
+          styles.stage,
+          !isCompact && styles.insetStage,
+          {backgroundColor: surround},
+        ]}>
+        {stageSize && (
+          <Stage
+            viewModel={viewModel}
+            size={stageSize}
+            hint={inspectedId === null ? findHint(play, tool) : undefined}
+            railActions={[...railActions, mirrorAction]}
+          />
+        )}
+      </View>
+      {inspectedId === null ? (
+        <PlaybackBar playback={playback} />
+      ) : (
+        <Inspector viewModel={viewModel} id={inspectedId} width={width} />
+      )}
+    </View>
+  );
+}

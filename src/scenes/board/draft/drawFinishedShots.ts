@@ -1,0 +1,25 @@
+import {getPointOnCurve} from 'domain/geometry';
+import {findPath} from 'domain/play/records';
+import type {DisplayList} from 'drawing/displayList';
+import {drawNumberedHandle} from 'drawing/handles';
+import {drawPlayPath} from 'drawing/paths';
+import {getSymbolScale, projectPoint} from 'drawing/viewport';
+import type {EditDrag} from '../gestures/dragging';
+
+/** Draws the shots and automatic moves that a rally stroke has finished so far. */
+export function drawFinishedShots({snapshot, drag}: EditDrag): DisplayList {
+  const {viewport} = snapshot;
+  const play = drag.rally?.play ?? snapshot.play;
+  const paths = play.paths.filter(({id}) => !findPath(snapshot.play, id));
+  const handles = paths
+    .filter(({kind}) => kind === 'shot')
+    .flatMap(shot => {
+      const center = projectPoint(viewport, getPointOnCurve(shot, 0.5));
+      const scale = getSymbolScale(viewport);
+      return drawNumberedHandle(play, shot, center, scale, false);
+    });
+  return [
+    ...paths.flatMap(path => drawPlayPath(play, path, viewport, true)),
+    ...handles,
+  ];
+}
