@@ -1,29 +1,16 @@
 import type {ReactElement} from 'react';
-import {useOpenOverlay} from 'components/Overlay';
+import {CourtPicker} from 'components/CourtPicker';
 import {OptionCard} from 'components/OptionCard';
-import {SegmentedControl} from 'components/SegmentedControl';
+import {useOpenOverlay} from 'components/Overlay';
 import {Sheet} from 'components/Sheet';
-import {SportPicker} from 'components/SportPicker';
-import {PLAY_FORMATS} from 'domain/play/types';
 import {translate} from 'i18n';
 import {useNewPlayViewModel} from './useNewPlayViewModel';
 
 function NewPlaySheet({onClose}: {onClose: () => void}): ReactElement {
   const viewModel = useNewPlayViewModel(onClose);
-  const formatOptions = PLAY_FORMATS.map(format => ({
-    value: format,
-    label: translate(`common.format.${format}`),
-    disabled: format === 'singles' && viewModel.isDoublesOnly,
-  }));
   return (
     <Sheet title={translate('playbook.newPlay')} onClose={onClose}>
-      <SportPicker value={viewModel.sport} onChange={viewModel.setSport} />
-      <SegmentedControl
-        label={translate('playbook.start.format')}
-        options={formatOptions}
-        value={viewModel.format}
-        onChange={viewModel.setFormat}
-      />
+      <CourtPicker value={viewModel.court} onChange={viewModel.setCourt} />
       <OptionCard
         icon="gesture-swipe"
         label={translate('playbook.start.blank')}

@@ -1,20 +1,16 @@
 import {useState} from 'react';
+import type {CourtChoice} from 'components/CourtPicker';
 import {useAppDispatch, useAppSelector, useAppStore} from 'data/hooks';
 import {playOpened, selectPlaySummaries} from 'data/plays';
 import {selectSettings} from 'data/settings/settingsSlice';
-import type {Sport} from 'domain/court';
 import {createDrill, createPlay} from 'domain/play/createPlay';
-import type {PlayFormat} from 'domain/play/types';
 import {translate} from 'i18n';
 import {useAppNavigation} from 'scenes/navigation/routes';
 import {useShowBoard} from 'scenes/navigation/useShowBoard';
 
 interface NewPlayViewModel {
-  sport: Sport;
-  setSport: (sport: Sport) => void;
-  format: PlayFormat;
-  setFormat: (format: PlayFormat) => void;
-  isDoublesOnly: boolean;
+  court: CourtChoice;
+  setCourt: (court: CourtChoice) => void;
   startDraft: (kind: 'play' | 'drill') => void;
   showPatterns: () => void;
 }
@@ -33,25 +29,20 @@ export function useNewPlayViewModel(onClose: () => void): NewPlayViewModel {
   const store = useAppStore();
   const navigation = useAppNavigation();
   const showBoard = useShowBoard();
-  const [sport, setSport] = useState(
-    useAppSelector(selectSettings).defaultSport,
-  );
-  const [chosenFormat, setFormat] = useState<PlayFormat>('singles');
-  const isDoublesOnly = sport === 'padel';
-  const format = isDoublesOnly ? 'doubles' : chosenFormat;
+  const {defaultSport} = useAppSelector(selectSettings);
+  const [court, setCourt] = useState<CourtChoice>({
+    sport: defaultSport,
+    format: defaultSport === 'padel' ? 'doubles' : 'singles',
+  });
 
   const startDraft = (kind: 'play' | 'drill'): void => {
     const usedTitles = new Set(
       selectPlaySummaries(store.getState()).map(summary => summary.title),
     );
     const baseTitle = translate(`playbook.start.${kind}Title`, {
-      sport: translate(`common.sport.${sport}`),
+      sport: translate(`common.sport.${court.sport}`),
     });
-    const options = {
-      sport,
-      format,
-      title: getUniqueTitle(baseTitle, usedTitles),
-    };
+    const options = {...court, title: getUniqueTitle(baseTitle, usedTitles)};
     const play = kind === 'drill' ? createDrill(options) : createPlay(options);
     // A draft joins the playbook with its first edit.
     dispatch(playOpened(play));
@@ -61,16 +52,8 @@ export function useNewPlayViewModel(onClose: () => void): NewPlayViewModel {
 
   const showPatterns = (): void => {
     onClose();
-    navigation.navigate('Patterns', {sport, format});
+    navigation.navigate('Patterns', court);
   };
 
-  return {
-    sport,
-    setSport,
-    format,
-    setFormat,
-    isDoublesOnly,
-    startDraft,
-    showPatterns,
-  };
+  return {court, setCourt, startDraft, showPatterns};
 }

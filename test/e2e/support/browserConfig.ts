@@ -43,7 +43,7 @@ export const TABLET_VIEWPORT = {width: 1180, height: 820};
 
 const commonServerOptions = {
   cwd: PROJECT_ROOT,
-  env: {PREVIEW_PORT, SERVER_PORT},
+  env: {PREVIEW_PORT, SERVER_PORT, SHARES_PER_MINUTE: '1000'},
   reuseExistingServer: !process.env.CI,
 };
 

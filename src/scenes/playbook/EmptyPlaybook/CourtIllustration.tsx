@@ -1,11 +1,29 @@
-import type {ReactElement} from 'react';
+import {useMemo, type ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {CourtThumbnail} from 'components/CourtThumbnail';
+import {PlayThumbnail} from 'components/PlayThumbnail';
 import {clamp} from 'domain/geometry';
+import {buildPatternPlay, PATTERNS} from 'domain/patterns';
 import {createStylesHook, shadows, spacing} from 'theme';
 
 /** The height of the header, texts, buttons and tab bar, which the picture must leave free. */
 const RESERVED_HEIGHT_DP = 440;
+
+function PatternThumbnail({
+  patternId,
+  width,
+}: {
+  patternId: string;
+  width: number;
+}): ReactElement | undefined {
+  const [play] = useMemo(
+    () =>
+      PATTERNS.filter(({id}) => id === patternId).map(pattern =>
+        buildPatternPlay(pattern),
+      ),
+    [patternId],
+  );
+  return play && <PlayThumbnail play={play} width={width} />;
+}
 
 /** One pattern of each sport, as three overlapping cards. */
 export function CourtIllustration(): ReactElement {
@@ -26,13 +44,13 @@ export function CourtIllustration(): ReactElement {
   return (
     <View aria-hidden style={styles.container}>
       <View style={[styles.card, styles.sideCard, getSideTransform(-1)]}>
-        <CourtThumbnail sport="padel" width={width * 0.82} />
+        <PatternThumbnail patternId="padel-lob-take-net" width={width * 0.82} />
       </View>
       <View style={[styles.card, styles.sideCard, getSideTransform(1)]}>
-        <CourtThumbnail sport="pickleball" width={width * 0.82} />
+        <PatternThumbnail patternId="third-shot-drop" width={width * 0.82} />
       </View>
       <View style={styles.card}>
-        <CourtThumbnail sport="tennis" width={width} />
+        <PatternThumbnail patternId="serve-plus-one-wide" width={width} />
       </View>
     </View>
   );
