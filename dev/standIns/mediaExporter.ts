@@ -1,0 +1,104 @@
+import type {
+  ExportOptions,
+  MediaExporter,
+  VideoFrame,
+} from 'services/MediaExporter';
+import {ServiceError} from 'services/ServiceError';
+import type {BrowserFileSystem} from './browserFileSystem';
+import type {FrameEncoder} from './encoders/FrameEncoder';
+import {
+  createFrameRenderer,
+  type FrameRenderer,
+} from './encoders/frameRenderer';
+
+interface Session {
+  outputPath: string;
+  renderer: FrameRenderer;
+  encoder: FrameEncoder;
+}
+
+/** The delay for each frame of `?export=slow`, which leaves time to watch and cancel an export. */
+const SLOW_FRAME_DELAY_MS = 300;
+
+/** Writes real GIF and MP4 files. `behaviour` can be `slow` or `interrupted`. */
+export class BrowserMediaExporter implements MediaExporter {
+  private session: Session | null = null;
+  private isCancelled = false;
+  private runningStep: Promise<void> = Promise.resolve();
+
+  constructor(
+    private readonly fileSystem: BrowserFileSystem,
+    private readonly behaviour: string | null,
+  ) {}
+
+  beginExport(options: ExportOptions): Promise<void> {
+    this.isCancelled = false;
+    return (this.runningStep = this.openSession(options));
+  }
+
+  appendFrames(frames: VideoFrame[]): Promise<void> {
+    return (this.runningStep = this.encodeFrames(frames));
+  }
+
+  finishExport(): Promise<void> {
+    return (this.runningStep = this.writeFile());
+  }
+
+  async cancelExport(): Promise<void> {
+    this.isCancelled = true;
+    await Promise.allSettled([this.runningStep]);
+    await this.session?.encoder.cancel();
+    this.session = null;
+  }
+
+  private async openSession(options: ExportOptions): Promise<void> {
+    const renderer = await createFrameRenderer(options);
+    const encoder = await this.createEncoder(renderer, options);
+    this.session = {outputPath: options.outputPath, renderer, encoder};
+  }
+
+  /** The encoder libraries load on first use, so that they do not count towards launch time. */
+  private async createEncoder(
+    {context}: FrameRenderer,
+    options: ExportOptions,
+  ): Promise<FrameEncoder> {
+    if (options.format === 'gif') {
+      const {createGifEncoder} = await import('./encoders/gifEncoder');
+      return createGifEncoder(context, options);
+    }
+    const {createMp4Encoder} = await import('./encoders/mp4Encoder');
+    const recording =
+      options.audioPath === null
+        ? null
+        : await this.fileSystem.readFile(options.audioPath);
+    return createMp4Encoder(context, options, recording);
+  }
+
+  private async encodeFrames(frames: VideoFrame[]): Promise<void> {
+    for (const frame of frames) {
+      const {renderer, encoder} = this.getSession();
+      renderer.drawFrame(frame);
+      await encoder.appendFrame(frame.repeatCount);
+      if (this.behaviour === 'slow') {
+        await new Promise(resolve => setTimeout(resolve, SLOW_FRAME_DELAY_MS));
+      }
+    }
+    if (this.behaviour === 'interrupted') {
+      throw new ServiceError('interrupted', 'Simulated interruption.');
+    }
+  }
+
+  private async writeFile(): Promise<void> {
+    const {encoder, outputPath} = this.getSession();
+    const file = await encoder.finish();
+    this.session = null;
+    await this.fileSystem.writeFile(outputPath, file);
+  }
+
+  private getSession(): Session {
+    if (this.isCancelled || this.session === null) {
+      throw new ServiceError('cancelled', 'No export is running.');
+    }
+    return this.session;
+  }
+}

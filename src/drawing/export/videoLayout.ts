@@ -1,0 +1,21 @@
+import type {CourtTheme} from '../colors';
+import {fitViewport, type Size, type Viewport} from '../viewport';
+
+/** Every export is drawn at this size in dp, and scaled to its format's pixels. */
+export const VIDEO_SIZE: Size = {width: 360, height: 640};
+
+/** Recipients get the bright court whatever the sender's theme. */
+export const VIDEO_THEME: CourtTheme = 'light';
+
+/** Keeps a player who stands on the edge of the surface inside the picture. */
+const MARGIN_DP = 16;
+
+const {surface} = fitViewport({
+  width: VIDEO_SIZE.width,
+  height: VIDEO_SIZE.height - 2 * MARGIN_DP,
+});
+
+export const VIDEO_VIEWPORT: Viewport = {
+  ...VIDEO_SIZE,
+  surface: {...surface, y: surface.y + MARGIN_DP},
+};
