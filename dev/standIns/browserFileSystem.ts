@@ -33,6 +33,8 @@ function rethrowUnlessNotFound(error: unknown): void {
 
 /** Files in the browser's origin private file system, which survives a reload. */
 export class BrowserFileSystem {
+  private readonly appendedParts = new Map<string, Blob[]>();
+
   constructor(private readonly isFull: boolean) {}
 
   async createDirectory(path: string): Promise<void> {
@@ -41,25 +43,28 @@ export class BrowserFileSystem {
 
   async readFile(path: string): Promise<File> {
     const {parent, name} = await openParent(path);
-    return (await parent.getFileHandle(name)).getFile();
+    const file = await (await parent.getFileHandle(name)).getFile();
+    return new File([file, ...(this.appendedParts.get(path) ?? [])], name);
   }
 
   /** The directory of `path` must exist. */
-  async writeFile(
-    path: string,
-    data: Blob | string,
-    mode: 'replace' | 'append' = 'replace',
-  ): Promise<void> {
+  async writeFile(path: string, data: Blob | string): Promise<void> {
     if (this.isFull) {
       throw new ServiceError('diskFull', `No space is left to write ${path}.`);
     }
+    this.appendedParts.delete(path);
     const {parent, name} = await openParent(path);
     const handle = await parent.getFileHandle(name, {create: true});
-    const keepExistingData = mode === 'append';
-    const position = keepExistingData ? (await handle.getFile()).size : 0;
-    const stream = await handle.createWritable({keepExistingData});
-    await stream.write({type: 'write', position, data});
+    const stream = await handle.createWritable();
+    await stream.write(data);
     await stream.close();
+  }
+
+  /** Appended text stays in memory, because the browser copies the whole file for each append. */
+  appendText(path: string, text: string): void {
+    const parts = this.appendedParts.get(path) ?? [];
+    parts.push(new Blob([text]));
+    this.appendedParts.set(path, parts);
   }
 
   async listNames(path: string): Promise<string[]> {
@@ -73,6 +78,7 @@ export class BrowserFileSystem {
   }
 
   async deletePath(path: string): Promise<void> {
+    this.appendedParts.delete(path);
     try {
       const {parent, name} = await openParent(path);
       await parent.removeEntry(name, {recursive: true});

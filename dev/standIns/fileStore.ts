@@ -2,6 +2,8 @@ import type {FileStore} from 'services/FileStore';
 import {ServiceError} from 'services/ServiceError';
 import type {BrowserFileSystem} from './browserFileSystem';
 
+const FILE_SCHEME = 'file://';
+
 function pickDocument(): Promise<string | null> {
   return new Promise(resolve => {
     const input = document.createElement('input');
@@ -12,7 +14,7 @@ function pickDocument(): Promise<string | null> {
   });
 }
 
-/** `readDocument` takes a path of this store, or a URL that the browser can fetch. */
+/** `readDocument` takes a `file://` URL of this store, or any URL that the browser can fetch. */
 export function createFileStore(fileSystem: BrowserFileSystem): FileStore {
   return {
     cacheDirectory: '/cache',
@@ -21,14 +23,17 @@ export function createFileStore(fileSystem: BrowserFileSystem): FileStore {
       await fileSystem.createDirectory(path.slice(0, path.lastIndexOf('/')));
       await fileSystem.writeFile(path, text);
     },
-    appendText: (path, text) => fileSystem.writeFile(path, text, 'append'),
+    appendText(path, text) {
+      fileSystem.appendText(path, text);
+      return Promise.resolve();
+    },
     createDirectory: path => fileSystem.createDirectory(path),
     listFileNames: path => fileSystem.listNames(path),
     deletePath: path => fileSystem.deletePath(path),
     pickDocument,
     async readDocument(url, maxSizeBytes) {
-      const blob = url.startsWith('/')
-        ? await fileSystem.readFile(url)
+      const blob = url.startsWith(FILE_SCHEME)
+        ? await fileSystem.readFile(url.slice(FILE_SCHEME.length))
         : await (await fetch(url)).blob();
       if (blob.size > maxSizeBytes) {
         throw new ServiceError(

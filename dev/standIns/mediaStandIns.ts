@@ -20,7 +20,10 @@ type MediaServices = Pick<
 export function createMediaStandIns(query: URLSearchParams): MediaServices {
   const fileSystem = new BrowserFileSystem(query.get('disk') === 'full');
   return {
-    audioRecorder: createAudioRecorder(fileSystem, query.get('microphone') === 'denied'),
+    audioRecorder: createAudioRecorder(
+      fileSystem,
+      query.get('microphone') === 'denied',
+    ),
     fileStore: createFileStore(fileSystem),
     mediaExporter: new BrowserMediaExporter(fileSystem, query.get('export')),
     networkStatus: createNetworkStatus(query.get('network') === 'offline'),

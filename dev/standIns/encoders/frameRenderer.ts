@@ -12,7 +12,10 @@ export async function createFrameRenderer({
   widthPx,
   heightPx,
   scale,
-}: Pick<ExportOptions, 'widthPx' | 'heightPx' | 'scale'>): Promise<FrameRenderer> {
+}: Pick<
+  ExportOptions,
+  'widthPx' | 'heightPx' | 'scale'
+>): Promise<FrameRenderer> {
   await Promise.all(
     Object.values(FONT_FAMILIES).map(family =>
       document.fonts.load(`16px ${family}`),

@@ -5,7 +5,9 @@ import type {FrameEncoder} from './FrameEncoder';
 const KEEP_PREVIOUS_IMAGE = 1;
 
 export function parsePalette(colors: string[]): Palette {
-  return colors.map(color => [1, 3, 5].map(index => parseInt(color.slice(index, index + 2), 16)));
+  return colors.map(color =>
+    [1, 3, 5].map(index => parseInt(color.slice(index, index + 2), 16)),
+  );
 }
 
 /** Like the phone's encoder, leaves the pixels that did not change transparent. */

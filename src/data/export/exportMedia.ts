@@ -50,7 +50,9 @@ async function encodeFile(
     throwIfAborted(signal);
     batch.push(frame);
     drawnCount += frame.repeatCount;
-    if (drawnCount >= Math.min(totalCount, encodedCount + BATCH_INTERVAL_COUNT)) {
+    if (
+      drawnCount >= Math.min(totalCount, encodedCount + BATCH_INTERVAL_COUNT)
+    ) {
       await mediaExporter.appendFrames(batch);
       batch = [];
       encodedCount = drawnCount;

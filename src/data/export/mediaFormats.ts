@@ -5,8 +5,18 @@ import type {ExportOptions, MediaFormat} from 'services/MediaExporter';
 
 export const MEDIA_FORMATS = {
   // A GIF delay is a whole number of centiseconds, which 30 frames a second would not give.
-  gif: {widthPx: 432, heightPx: 768, framesPerSecond: 25, mimeType: 'image/gif'},
-  mp4: {widthPx: 720, heightPx: 1280, framesPerSecond: 30, mimeType: 'video/mp4'},
+  gif: {
+    widthPx: 432,
+    heightPx: 768,
+    framesPerSecond: 25,
+    mimeType: 'image/gif',
+  },
+  mp4: {
+    widthPx: 720,
+    heightPx: 1280,
+    framesPerSecond: 30,
+    mimeType: 'video/mp4',
+  },
 } as const;
 
 export function getEncodingOptions(

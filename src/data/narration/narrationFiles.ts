@@ -8,7 +8,10 @@ export function getNarrationDirectory({documentDirectory}: FileStore): string {
   return `${documentDirectory}/narrations`;
 }
 
-export function getNarrationPath(fileStore: FileStore, fileName: string): string {
+export function getNarrationPath(
+  fileStore: FileStore,
+  fileName: string,
+): string {
   return `${getNarrationDirectory(fileStore)}/${fileName}`;
 }
 
