@@ -1,1 +1,8 @@
-export const patterns = {};
+export const patterns = {
+  title: 'Patterns',
+  category: 'Category',
+  drills: 'Drills',
+  footwork: 'Footwork',
+  cardLabel: '%{title}. %{description}',
+  use: 'Use this pattern',
+};

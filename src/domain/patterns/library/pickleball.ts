@@ -46,7 +46,7 @@ export const PICKLEBALL_PATTERNS: Pattern[] = [
           durationMs: 1500,
         },
         moves: {A1: [2, 3.8], A2: [-2.4, 3.8]},
-        cue: {text: 'Follow the drop in', at: 0.6, on: 'A2'},
+        cue: {text: 'Follow the drop in', at: 0.5, on: 'A1'},
       },
       {
         shot: {

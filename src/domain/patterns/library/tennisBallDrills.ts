@@ -137,7 +137,7 @@ export const TENNIS_BALL_DRILLS: Pattern[] = [
         },
       },
       {
-        shot: {by: 'A', type: 'topspin', to: [-3, -10.2]},
+        shot: {by: 'A', type: 'topspin', to: [-3, -10.2], via: [0.6, -0.4]},
         moves: {A: [0, 11]},
         cue: {text: 'Height for depth', at: 0.9},
       },
@@ -152,7 +152,7 @@ export const TENNIS_BALL_DRILLS: Pattern[] = [
         },
       },
       {
-        shot: {by: 'A', type: 'topspin', to: [-3.2, -6], via: [-0.2, 0.4]},
+        shot: {by: 'A', type: 'topspin', to: [-3.2, -6], via: [0.2, 1.4]},
         moves: {A: [0, 7.4]},
       },
       {

@@ -151,7 +151,13 @@ export const TENNIS_DOUBLES_PATTERNS: Pattern[] = [
         moves: {A1: [2.4, 5.9], B2: [2, -4.6]},
       },
       {
-        shot: {by: 'A1', type: 'slice', to: [-5.8, -11], bounceDepth: 8.2},
+        shot: {
+          by: 'A1',
+          type: 'slice',
+          to: [-5.8, -11],
+          bounceDepth: 8.2,
+          via: [-1.6, -2.4],
+        },
         moves: {A1: [3, 3], B1: [-4.9, -11.4]},
         cue: {text: 'First volley deep', at: 0.8},
       },
