@@ -1,6 +1,7 @@
 import {browserStorage} from '../standIns/keyValueStore';
 import {createSampleBag} from './bag';
 import {createStorageRows} from './createStorageRows';
+import {createSamplePlays} from './plays';
 
 /** Fills an empty store from `?sample`, `?pro` and `?theme=dark`. */
 export async function seedStorage(query: URLSearchParams): Promise<void> {
@@ -11,7 +12,7 @@ export async function seedStorage(query: URLSearchParams): Promise<void> {
   const hasSamples = query.has('sample');
   await browserStorage.setMany(
     createStorageRows({
-      plays: [],
+      plays: hasSamples ? createSamplePlays() : [],
       frames: hasSamples ? createSampleBag() : [],
       settings: {darkMode, isPro: darkMode || query.has('pro')},
     }),
