@@ -1,0 +1,3 @@
+export * from './bagSlice';
+export * from './frameThunks';
+export * from './ledgerThunks';
