@@ -1,6 +1,6 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {memo, useEffect, useRef} from 'react';
-import {StyleSheet} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import type {PlaySummary} from 'data/plays';
 import {spacing} from 'theme';
 import {formatUpdatedTime} from '../formatUpdatedTime';
@@ -52,7 +52,7 @@ export const PlayList = memo(function PlayListView({
       )}
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       contentContainerStyle={styles.content}
     />
   );
