@@ -1,6 +1,5 @@
 import {useEffect, useState, type ReactElement} from 'react';
 import {CourtThumbnail} from 'components/CourtThumbnail';
-import {PlayThumbnail} from 'components/PlayThumbnail';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {readPlays, selectOpenPlay, type PlaySummary} from 'data/plays';
 import type {Play} from 'domain/play/types';
@@ -33,9 +32,5 @@ export function StoredPlayThumbnail({
 
   // The list reuses this component for other plays.
   const play = openPlay ?? (storedPlay?.id === id ? storedPlay : undefined);
-  return play ? (
-    <PlayThumbnail play={play} width={width} />
-  ) : (
-    <CourtThumbnail sport={sport} width={width} />
-  );
+  return <CourtThumbnail sport={sport} width={width} play={play} />;
 }
