@@ -8,6 +8,11 @@
 {% endblock %}
 
 {% block body %}
-    <div id="root"></div>
-    <noscript><p>Turn on JavaScript to draw a play.</p></noscript>
+    <div id="root">
+      <div class="placeholder">
+        <img src="/static/favicon.png" alt="Chalkpoint" width="56" height="56">
+        <p>Loading the board…</p>
+        <noscript><p>Turn on JavaScript to draw a play.</p></noscript>
+      </div>
+    </div>
 {% endblock %}

@@ -1,0 +1,81 @@
+import {useState, type ReactElement} from 'react';
+import {ScrollView, View} from 'react-native';
+import {AppMark} from 'components/AppMark';
+import {Card} from 'components/Card';
+import {CourtPicker, type CourtChoice} from 'components/CourtPicker';
+import {OptionCard} from 'components/OptionCard';
+import {Text} from 'components/Text';
+import {createDrill, createPlay} from 'domain/play/createPlay';
+import {translate} from 'i18n';
+import {useSaveDraft} from '../drafts/hooks';
+import {DraftList} from './DraftList';
+import {styles} from './styles';
+
+const APP_MARK_SIZE_DP = 32;
+
+interface StartScreenProps {
+  onOpenDraft: (playId: string) => void;
+}
+
+export function StartScreen({onOpenDraft}: StartScreenProps): ReactElement {
+  const saveDraft = useSaveDraft();
+  const [court, setCourt] = useState<CourtChoice>({
+    sport: 'tennis',
+    format: 'singles',
+  });
+
+  const startDraft = (kind: 'play' | 'drill') => {
+    const sport = translate(`common.sport.${court.sport}`);
+    const options = {
+      ...court,
+      title: translate(`playbook.start.${kind}Title`, {sport}),
+    };
+    onOpenDraft(
+      saveDraft(kind === 'drill' ? createDrill(options) : createPlay(options)),
+    );
+  };
+
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <Card variant="panel" style={styles.intro}>
+        <View style={styles.brand}>
+          <AppMark size={APP_MARK_SIZE_DP} />
+          <Text variant="subheading" color="onDark">
+            {translate('common.appName')}
+          </Text>
+        </View>
+        <Text role="heading" variant="title" color="onDark">
+          {translate('webBoard.introTitle')}
+        </Text>
+        <Text color="onDarkSecondary">
+          {translate('webBoard.introMessage')}
+        </Text>
+      </Card>
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="heading"
+        style={styles.sectionTitle}>
+        {translate('playbook.newPlay')}
+      </Text>
+      <CourtPicker value={court} onChange={setCourt} />
+      <View style={styles.grid}>
+        <OptionCard
+          icon="gesture-swipe"
+          label={translate('playbook.start.blank')}
+          description={translate('playbook.start.blankDescription')}
+          onPress={() => startDraft('play')}
+          style={styles.gridCell}
+        />
+        <OptionCard
+          icon="traffic-cone"
+          label={translate('common.drill')}
+          description={translate('playbook.start.drillDescription')}
+          onPress={() => startDraft('drill')}
+          style={styles.gridCell}
+        />
+      </View>
+      <DraftList onOpenDraft={onOpenDraft} />
+    </ScrollView>
+  );
+}
