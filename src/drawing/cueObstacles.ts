@@ -28,11 +28,11 @@ export const OBSTACLE_WEIGHTS = {
   cueDot: 30,
   token: 10,
   mark: 2,
-  stroke: 0.25,
+  stroke: 0.6,
 } as const;
 
 const CUE_DOT_CLEARANCE_DP = 7;
-const STROKE_CLEARANCE_DP = 5;
+const STROKE_CLEARANCE_DP = 7;
 const STROKE_SAMPLE_SPACING_DP = 22;
 const MAX_STROKE_SAMPLE_COUNT = 160;
 

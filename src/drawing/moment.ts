@@ -1,3 +1,4 @@
+import type {Point} from 'domain/geometry';
 import {getEquipment, getPlayers} from 'domain/play/records';
 import type {Play} from 'domain/play/types';
 import {
@@ -14,6 +15,7 @@ import {
   getBallPose,
   getPulsePose,
   getShadowPose,
+  type Pose,
 } from './ball';
 import {getCourtColors, type CourtTheme} from './colors';
 import {drawCourt} from './court';
@@ -48,32 +50,34 @@ const OVERVIEW_FOCUS: Focus = {
   selectedId: null,
 };
 
-function drawMotionEffects(
-  {ball, pulse}: PlayState,
-  viewport: Viewport,
+function drawPose(
+  pose: Pose | null,
+  drawSymbol: (center: Point, scale: number) => DisplayList,
 ): DisplayList {
-  const shapes: DisplayList = [];
-  if (pulse) {
-    const pose = getPulsePose(pulse, viewport);
-    shapes.push(...fadeShapes(drawPulse(pose, pose.scale), pose.alpha));
-  }
-  if (ball) {
-    const pose = getBallPose(ball, viewport);
-    const tailEnd = projectPoint(viewport, ball.tailEnd);
-    shapes.push(...drawTail(pose, tailEnd, pose.scale));
-  }
-  return shapes;
+  return pose ? fadeShapes(drawSymbol(pose, pose.scale), pose.alpha) : [];
 }
 
-function drawBallAndShadow({ball}: PlayState, viewport: Viewport): DisplayList {
+/** The shadow lies under `pieces` and the ball above them. */
+function drawForeground(
+  {ball, pulse}: PlayState,
+  pieces: DisplayList,
+  viewport: Viewport,
+  isMotionReduced: boolean,
+): DisplayList {
   if (!ball) {
-    return [];
+    return pieces;
   }
-  const pose = getBallPose(ball, viewport);
-  const shadow = getShadowPose(ball, viewport);
+  const ballPose = getBallPose(ball, viewport);
+  const tailEnd = projectPoint(viewport, ball.tailEnd);
+  const effects = [
+    ...drawPose(pulse && getPulsePose(pulse, viewport), drawPulse),
+    ...drawTail(ballPose, tailEnd, ballPose.scale),
+  ];
   return [
-    ...fadeShapes(drawBallShadow(shadow, shadow.scale), shadow.alpha),
-    ...drawBall(pose, pose.scale),
+    ...drawPose(getShadowPose(ball, viewport), drawBallShadow),
+    ...(isMotionReduced ? [] : effects),
+    ...pieces,
+    ...drawPose(ballPose, drawBall),
   ];
 }
 
@@ -110,13 +114,27 @@ export function createMomentRenderer(
     ...drawHandles(play, getPathHandles(play, viewport, focus), viewport, null),
   ];
 
-  const drawPlayers = ({players}: PlayState): DisplayList =>
-    getPlayers(play).flatMap(player =>
-      drawToken(player, projectPoint(viewport, players[player.id]), scale),
+  const drawState = (state: PlayState, cueShapes: DisplayList): DisplayList => {
+    const players = getPlayers(play).flatMap(player =>
+      drawToken(
+        player,
+        projectPoint(viewport, state.players[player.id]),
+        scale,
+      ),
     );
+    return drawForeground(
+      state,
+      [...players, ...cueShapes],
+      viewport,
+      isMotionReduced,
+    );
+  };
 
   const drawMoment = (timeMs: number): MomentLayers => {
     const state = getPlayStateAt(timeline, timeMs);
+    const cueShapes = cues.flatMap(({id, shapes}) =>
+      fadeShapes(shapes, state.cueOpacities[id]),
+    );
     backgrounds[state.order] ??= drawBackground({
       status: 'playing',
       activeOrder: state.order,
@@ -124,28 +142,17 @@ export function createMomentRenderer(
     });
     return {
       background: backgrounds[state.order],
-      foreground: [
-        ...drawPlayers(state),
-        ...cues.flatMap(({id, shapes}) =>
-          fadeShapes(shapes, state.cueOpacities[id]),
-        ),
-        ...(isMotionReduced ? [] : drawMotionEffects(state, viewport)),
-        ...drawBallAndShadow(state, viewport),
-      ],
+      foreground: drawState(state, cueShapes),
     };
   };
 
-  const drawOverview = (): MomentLayers => {
-    const state = getPlayStateAt(timeline, 0);
-    return {
-      background: drawBackground(OVERVIEW_FOCUS),
-      foreground: [
-        ...drawPlayers(state),
-        ...cues.flatMap(({shapes}) => shapes),
-        ...drawBallAndShadow(state, viewport),
-      ],
-    };
-  };
+  const drawOverview = (): MomentLayers => ({
+    background: drawBackground(OVERVIEW_FOCUS),
+    foreground: drawState(
+      getPlayStateAt(timeline, 0),
+      cues.flatMap(({shapes}) => shapes),
+    ),
+  });
 
   return {timeline, drawMoment, drawOverview};
 }

@@ -39,19 +39,20 @@ export function getStepCaption(order: number, name: string): string {
 /** Each segment shows its caption, only its number, or nothing, as its width allows. */
 function drawSegmentLabel(
   step: Step,
-  name: string,
+  stepNames: string[],
   left: number,
   width: number,
   fill: string,
 ): DisplayList {
   const y = SCRUBBER_TRACK.top + SCRUBBER_TRACK.height / 2;
-  const caption = getStepCaption(step.order, name);
+  const caption = getStepCaption(step.order, stepNames[step.order]);
   if (LABEL_INSET_DP + measureText(caption, FONT_SIZE) + 3 <= width) {
     const position = {x: left + LABEL_INSET_DP, y};
     return [drawText(caption, position, FONT_SIZE, {fill, anchor: 'start'})];
   }
   const number = String(step.order + 1);
-  return measureText(number, FONT_SIZE) + 2 <= width
+  // Measuring the last number avoids a track that is numbered only up to 9.
+  return measureText(String(stepNames.length), FONT_SIZE) + 2 <= width
     ? [drawText(number, {x: left + width / 2, y}, FONT_SIZE, {fill})]
     : [];
 }
@@ -75,10 +76,9 @@ export function drawScrubber(
         height: SCRUBBER_TRACK.height,
       };
       const radius = Math.min(SCRUBBER_TRACK.radius, rect.width * 0.35);
-      const name = stepNames[step.order];
       return {
         box: drawPath(getRoundedRectData(rect, radius), {fill: getFill(step)}),
-        label: drawSegmentLabel(step, name, rect.x, rect.width, labelFill),
+        label: drawSegmentLabel(step, stepNames, rect.x, rect.width, labelFill),
       };
     });
     return [

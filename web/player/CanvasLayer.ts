@@ -15,6 +15,9 @@ export class CanvasLayer {
   resize({width, height}: Size): void {
     this.element.width = Math.round(width * devicePixelRatio);
     this.element.height = Math.round(height * devicePixelRatio);
+    // Stretching the bitmap over a fractional size would blur it.
+    this.element.style.width = `${this.element.width / devicePixelRatio}px`;
+    this.element.style.height = `${this.element.height / devicePixelRatio}px`;
     this.element.getContext('2d')?.scale(devicePixelRatio, devicePixelRatio);
     this.paintedShapes = null;
   }

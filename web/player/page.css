@@ -177,6 +177,21 @@ noscript {
   color: var(--text-secondary);
 }
 
+/* The title card has the full texts; on a short screen the court needs the room. */
+@media (max-height: 700px) {
+  .page-heading h1 {
+    font-size: 17px;
+  }
+
+  .page-heading h1,
+  .page-heading p,
+  .share-name {
+    overflow: hidden;
+    text-overflow: ellipsis;
+    white-space: nowrap;
+  }
+}
+
 @media (hover: hover) {
   .button:hover {
     border-color: var(--text);
@@ -206,6 +221,7 @@ noscript {
 
   .page-heading h1 {
     font-size: 30px;
+    white-space: normal;
   }
 
   .page-heading p {

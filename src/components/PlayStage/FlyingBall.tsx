@@ -107,26 +107,32 @@ function MotionEffects({state, viewport}: FlyingBallProps) {
   );
 }
 
-export const FlyingBall = memo(({state, viewport}: FlyingBallProps) => {
+/** The shadow, tail and bounce pulse, which lie under the players and cues. */
+export const BallUnderlay = memo(({state, viewport}: FlyingBallProps) => {
   const isMotionReduced = useReducedMotion();
-  const shadowStyle = useAnimatedStyle(() => {
+  const style = useAnimatedStyle(() => {
     const {ball} = state.get();
     return getPoseStyle(ball && getShadowPose(ball, viewport));
   });
-  const ballStyle = useAnimatedStyle(() => {
+  return (
+    <>
+      <Sprite shapes={SHADOW_SHAPES} bounds={BALL_BOUNDS} style={style} />
+      {!isMotionReduced && <MotionEffects state={state} viewport={viewport} />}
+    </>
+  );
+});
+
+export const FlyingBall = memo(({state, viewport}: FlyingBallProps) => {
+  const style = useAnimatedStyle(() => {
     const {ball} = state.get();
     return getPoseStyle(ball && getBallPose(ball, viewport));
   });
   return (
-    <>
-      {!isMotionReduced && <MotionEffects state={state} viewport={viewport} />}
-      <Sprite shapes={SHADOW_SHAPES} bounds={BALL_BOUNDS} style={shadowStyle} />
-      <Sprite
-        testID="ball"
-        shapes={BALL_SHAPES}
-        bounds={BALL_BOUNDS}
-        style={ballStyle}
-      />
-    </>
+    <Sprite
+      testID="ball"
+      shapes={BALL_SHAPES}
+      bounds={BALL_BOUNDS}
+      style={style}
+    />
   );
 });

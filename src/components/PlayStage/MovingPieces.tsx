@@ -11,7 +11,7 @@ import {getPlayStateAt, type PlayState} from 'domain/playback/timeline';
 import type {CueLayout} from 'drawing/cueLayout';
 import {projectPoint, type Viewport} from 'drawing/viewport';
 import {CueView} from './CueView';
-import {FlyingBall} from './FlyingBall';
+import {BallUnderlay, FlyingBall} from './FlyingBall';
 import type {LayerProps} from './layerProps';
 import {PieceView} from './PieceView';
 
@@ -83,6 +83,7 @@ export const MovingPieces = memo(
     const state = useDerivedValue(() => getPlayStateAt(timeline, timeMs.get()));
     return (
       <>
+        {!isBallHidden && <BallUnderlay state={state} viewport={viewport} />}
         {getPlayers(play)
           .filter(({id}) => !hiddenIds.includes(id))
           .map(player => (
