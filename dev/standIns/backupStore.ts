@@ -1,32 +1,27 @@
 import type {BackupStore} from 'services/BackupStore';
-import type {FileStore} from 'services/FileStore';
 import {ServiceError} from 'services/ServiceError';
+import {BrowserFileSystem} from './browserFileSystem';
 
+const DIRECTORY = '/backup';
 const ANDROID_QUOTA_BYTES = 25_000_000;
 
 /**
  * Keeps files in the browser's private file system, so they outlive the app's rows. `?backup=`
  * selects `signedOut`, `full`, `unreachable` or `android`.
  */
-export function createBackupStore(
-  query: URLSearchParams,
-  fileStore: FileStore,
-): BackupStore {
+export function createBackupStore(query: URLSearchParams): BackupStore {
+  const fileSystem = new BrowserFileSystem(false);
   const behaviour = query.get('backup');
   const isAndroid = behaviour === 'android';
 
-  async function openDirectory(): Promise<FileSystemDirectoryHandle> {
+  async function openContainer(): Promise<void> {
     if (behaviour === 'signedOut' || behaviour === 'unreachable') {
       throw new ServiceError('unavailable', `Behaviour is ${behaviour}.`);
     }
-    const root = await navigator.storage.getDirectory();
-    return root.getDirectoryHandle('backup', {create: true});
+    await fileSystem.createDirectory(DIRECTORY);
   }
 
-  async function getFile(fileName: string): Promise<File> {
-    const directory = await openDirectory();
-    return (await directory.getFileHandle(fileName)).getFile();
-  }
+  const getPath = (fileName: string): string => `${DIRECTORY}/${fileName}`;
 
   return {
     provider: isAndroid ? 'android' : 'icloud',
@@ -41,25 +36,28 @@ export function createBackupStore(
       ),
 
     async listFiles() {
-      const fileNames = await Array.fromAsync((await openDirectory()).keys());
-      const files = await Promise.all(fileNames.map(getFile));
+      await openContainer();
+      const fileNames = await fileSystem.listNames(DIRECTORY);
+      const files = await Promise.all(
+        fileNames.map(fileName => fileSystem.readFile(getPath(fileName))),
+      );
       return files.map(file => ({fileName: file.name, sizeBytes: file.size}));
     },
 
     async saveFile(sourcePath, fileName) {
-      const text = await fileStore.readDocument(
-        `file://${sourcePath}`,
-        Infinity,
-      );
-      const directory = await openDirectory();
-      const handle = await directory.getFileHandle(fileName, {create: true});
-      const stream = await handle.createWritable();
-      await stream.write(text);
-      await stream.close();
+      await openContainer();
+      const source = await fileSystem.readFile(sourcePath);
+      await fileSystem.writeFile(getPath(fileName), source);
     },
 
-    readFile: async fileName => (await getFile(fileName)).text(),
+    async readFile(fileName) {
+      await openContainer();
+      return (await fileSystem.readFile(getPath(fileName))).text();
+    },
 
-    deleteFile: async fileName => (await openDirectory()).removeEntry(fileName),
+    async deleteFile(fileName) {
+      await openContainer();
+      await fileSystem.deletePath(getPath(fileName));
+    },
   };
 }

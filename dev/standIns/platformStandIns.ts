@@ -11,10 +11,10 @@ type PlatformServices = Pick<
 
 export function createPlatformStandIns(
   query: URLSearchParams,
-  fileStore: FileStore,
+  _fileStore: FileStore,
 ): PlatformServices {
   return {
-    backupStore: createBackupStore(query, fileStore),
+    backupStore: createBackupStore(query),
     billing: createBilling(query),
     systemLinks: createSystemLinks(query),
   };

@@ -1,4 +1,5 @@
 import {combineSlices} from '@reduxjs/toolkit';
+import {backupSlice} from './backup/backupSlice';
 import {bagSlice} from './bag/bagSlice';
 import {billingSlice} from './billing/billingSlice';
 import {narrationsSlice} from './narration/narrationsSlice';
@@ -11,6 +12,7 @@ export const rootReducer = combineSlices(
   narrationsSlice,
   settingsSlice,
   billingSlice,
+  backupSlice,
 );
 
 export type RootState = ReturnType<typeof rootReducer>;

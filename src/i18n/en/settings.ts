@@ -21,8 +21,7 @@ export const settings = {
       'Shown in place of the Chalkpoint mark on GIFs, videos and live links. Leave it empty to keep the mark.',
     tooLong: 'Use %{maxLength} characters or fewer.',
   },
-  darkMode: 'Dark mode',
-  partOfPro: 'Part of Pro',
+  darkMode: {label: 'Dark mode'},
   stats: {label: 'Anonymous stats', description: 'No account, no identifier'},
   version: 'Chalkpoint %{version}',
 };
