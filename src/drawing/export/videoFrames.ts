@@ -2,7 +2,7 @@ import type {DisplayList} from '../displayList';
 import {createMomentRenderer, type MomentLayers} from '../moment';
 import {drawTitleCard, type TitleCardContent} from '../titleCard';
 import {getPlayTimeAt, TITLE_CARD_DURATION_MS, type Schedule} from './schedule';
-import {VIDEO_SIZE, VIDEO_THEME, VIDEO_VIEWPORT} from './videoLayout';
+import {getVideoViewport, VIDEO_SIZE, VIDEO_THEME} from './videoLayout';
 
 /** Consecutive frame intervals that show the same image. */
 interface FrameRun {
@@ -55,7 +55,7 @@ export function* generateVideoFrames(
   };
   const {drawMoment} = createMomentRenderer(
     content.play,
-    VIDEO_VIEWPORT,
+    getVideoViewport(),
     VIDEO_THEME,
   );
   let previousBackground: DisplayList | null = null;

@@ -10,12 +10,10 @@ export const VIDEO_THEME: CourtTheme = 'light';
 /** Keeps a player who stands on the edge of the surface inside the picture. */
 const MARGIN_DP = 16;
 
-const {surface} = fitViewport({
-  width: VIDEO_SIZE.width,
-  height: VIDEO_SIZE.height - 2 * MARGIN_DP,
-});
-
-export const VIDEO_VIEWPORT: Viewport = {
-  ...VIDEO_SIZE,
-  surface: {...surface, y: surface.y + MARGIN_DP},
-};
+export function getVideoViewport(scale = 1): Viewport {
+  const width = VIDEO_SIZE.width * scale;
+  const height = VIDEO_SIZE.height * scale;
+  const margin = MARGIN_DP * scale;
+  const {surface} = fitViewport({width, height: height - 2 * margin});
+  return {width, height, surface: {...surface, y: surface.y + margin}};
+}

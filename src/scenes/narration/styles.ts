@@ -1,0 +1,53 @@
+import {StyleSheet} from 'react-native';
+import {createStylesHook, radii, spacing} from 'theme';
+
+export const useStyles = createStylesHook(({colors}) =>
+  StyleSheet.create({
+    content: {
+      flexGrow: 1,
+      alignSelf: 'center',
+      width: '100%',
+      maxWidth: 560,
+      gap: spacing.md,
+      padding: spacing.md,
+    },
+    stage: {flex: 1, minHeight: 160},
+    centered: {
+      position: 'absolute',
+      top: 0,
+      right: 0,
+      bottom: 0,
+      left: 0,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
+    countdownScrim: {borderRadius: radii.button, backgroundColor: colors.scrim},
+    countdownCircle: {
+      width: 104,
+      height: 104,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radii.pill,
+      backgroundColor: colors.accent,
+    },
+    countdownNumber: {fontSize: 60, lineHeight: 76},
+    // The height of the tallest phase, so that the stage keeps its size between phases.
+    panel: {
+      minHeight: 190,
+      justifyContent: 'space-between',
+      gap: spacing.sm,
+      padding: spacing.md,
+    },
+    row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+    fill: {flex: 1},
+    listenButton: {width: 56, height: 56, backgroundColor: colors.selection},
+    message: {
+      flex: 1,
+      justifyContent: 'center',
+      gap: spacing.sm,
+      paddingHorizontal: spacing.xs,
+    },
+    hint: {paddingHorizontal: spacing.xs},
+    time: {fontVariant: ['tabular-nums']},
+  }),
+);
