@@ -4,7 +4,7 @@ import {drawDisplayList} from '../../../web/canvas/drawDisplayList';
 
 export interface FrameRenderer {
   context: OffscreenCanvasRenderingContext2D;
-  drawFrame(frame: VideoFrame): void;
+  drawFrame: (frame: VideoFrame) => void;
 }
 
 /** Draws video frames to a canvas, and keeps the background as a bitmap like the phone does. */

@@ -1,6 +1,5 @@
 import {useMemo} from 'react';
 import {useAppSelector} from 'data/hooks';
-import {summarizePlay} from 'data/plays/playSummary';
 import {selectShareName} from 'data/settings/settingsSlice';
 import type {Play} from 'domain/play/types';
 import type {TitleCardContent} from 'drawing/titleCard';
@@ -11,11 +10,7 @@ export function useTitleCardContent(play: Play): TitleCardContent {
   return useMemo(() => {
     const caption = translate('share.titleCard.caption', {
       sport: translate(`common.sport.${play.sport}`),
-      format: translate(
-        summarizePlay(play).isDrill
-          ? 'common.drill'
-          : `common.format.${play.format}`,
-      ),
+      format: translate(`common.format.${play.format}`),
     });
     return {play, caption, shareName};
   }, [play, shareName]);
