@@ -29,10 +29,12 @@ describe.each(['ios', 'android'])('the %s release bundle', platform => {
     runCommand(
       `node_modules/.bin/react-native bundle --platform ${platform} --dev false --minify false --entry-file index.js --bundle-output ${bundlePath} --sourcemap-output ${bundlePath}.map`,
     );
-    const {sources} = JSON.parse(readProjectFile(`${bundlePath}.map`)) as {
-      sources: string[];
+    const {sections} = JSON.parse(readProjectFile(`${bundlePath}.map`)) as {
+      sections: {map: {sources: string[]}}[];
     };
-    sourcePaths = sources.map(source => path.relative(PROJECT_ROOT, source));
+    sourcePaths = sections
+      .flatMap(section => section.map.sources)
+      .map(source => path.relative(PROJECT_ROOT, source));
   });
 
   test('compiles to Hermes bytecode', () => {
