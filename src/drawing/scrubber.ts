@@ -16,6 +16,7 @@ const TICK_Y_DP = 6;
 const TICK_RADIUS_DP = 2.5;
 const FONT_SIZE = 12;
 const LABEL_INSET_DP = 9;
+const MIN_LABEL_MARGIN_DP = 1;
 
 export interface ScrubberOptions {
   width: number;
@@ -46,13 +47,16 @@ function drawSegmentLabel(
 ): DisplayList {
   const y = SCRUBBER_TRACK.top + SCRUBBER_TRACK.height / 2;
   const caption = getStepCaption(step.order, stepNames[step.order]);
-  if (LABEL_INSET_DP + measureText(caption, FONT_SIZE) + 3 <= width) {
-    const position = {x: left + LABEL_INSET_DP, y};
+  const margin = (width - measureText(caption, FONT_SIZE)) / 2;
+  if (margin >= MIN_LABEL_MARGIN_DP) {
+    const position = {x: left + Math.min(LABEL_INSET_DP, margin), y};
     return [drawText(caption, position, FONT_SIZE, {fill, anchor: 'start'})];
   }
   const number = String(step.order + 1);
   // Measuring the last number avoids a track that is numbered only up to 9.
-  return measureText(String(stepNames.length), FONT_SIZE) + 2 <= width
+  return measureText(String(stepNames.length), FONT_SIZE) +
+    2 * MIN_LABEL_MARGIN_DP <=
+    width
     ? [drawText(number, {x: left + width / 2, y}, FONT_SIZE, {fill})]
     : [];
 }

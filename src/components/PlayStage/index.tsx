@@ -48,6 +48,15 @@ export const PlayStage = memo(
     const isStopped = playback.status === 'stopped';
     const isEditable = isStopped || playback.pausedMoment !== null;
     const {x: left, y: top, ...surfaceSize} = viewport.surface;
+    // Under the moving pieces while paused, so that the halo does not tint the ball.
+    const restingBall = isEditable && !isBallHidden && (
+      <RestingBall
+        play={play}
+        viewport={viewport}
+        activeOrder={order}
+        isStopped={isStopped}
+      />
+    );
     return (
       <View
         aria-hidden
@@ -61,6 +70,7 @@ export const PlayStage = memo(
         />
         <CourtLayer {...layerProps} />
         <PathLayer {...layerProps} playback={playback} activeOrder={order} />
+        {!isStopped && restingBall}
         {isStopped ? (
           <StoppedPieces {...layerProps} cueLayouts={cueLayouts} />
         ) : (
@@ -72,14 +82,7 @@ export const PlayStage = memo(
             isBallHidden={isBallHidden}
           />
         )}
-        {isEditable && !isBallHidden && (
-          <RestingBall
-            play={play}
-            viewport={viewport}
-            activeOrder={order}
-            isStopped={isStopped}
-          />
-        )}
+        {isStopped && restingBall}
       </View>
     );
   },
