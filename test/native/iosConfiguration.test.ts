@@ -17,6 +17,11 @@ function readPlist(fileName: string) {
   return parse(source) as Record<string, unknown>;
 }
 
+function readFont(fontFamily: string) {
+  const fontPath = resolveProjectPath(`src/assets/fonts/${fontFamily}.ttf`);
+  return opentype.parse(new Uint8Array(readFileSync(fontPath)).buffer);
+}
+
 const info = readPlist('Info.plist');
 const entitlements = readPlist('Chalkpoint.entitlements');
 
@@ -104,13 +109,24 @@ test('the text fonts and the icon font are registered', () => {
 test.each(Object.values(FONT_FAMILIES))(
   '%s is both a file name, for Android, and a PostScript name, for iOS',
   fontFamily => {
-    const bytes = readFileSync(
-      resolveProjectPath(`src/assets/fonts/${fontFamily}.ttf`),
+    expect(readFont(fontFamily).getEnglishName('postScriptName')).toBe(
+      fontFamily,
     );
-    const font = opentype.parse(new Uint8Array(bytes).buffer);
-    expect(font.getEnglishName('postScriptName')).toBe(fontFamily);
   },
 );
+
+// react-native-svg asks iOS for the normal weight of the named font's family, so in a shared
+// family all of the court's text would be drawn in the lightest weight.
+test('each weight is the only member of its font family', () => {
+  const familyNames = Object.values(FONT_FAMILIES)
+    .map(readFont)
+    .map(
+      font =>
+        font.getEnglishName('preferredFamily') ??
+        font.getEnglishName('fontFamily'),
+    );
+  expect(familyNames).toEqual([...new Set(familyNames)]);
+});
 
 test('the privacy manifest declares no tracking and no data linked to the user', () => {
   const anonymous = {
