@@ -6,9 +6,18 @@ export type Ledger = Stringing[];
 
 export type Outcome = Feel | 'broken' | 'unrated' | 'open';
 
+export type StringBed = 'intact' | 'broken' | 'none';
+
 export function findOpenStringing(ledger: Ledger): Stringing | undefined {
   const latest = ledger.at(-1);
   return latest?.endedOn === null ? latest : undefined;
+}
+
+export function getStringBed(ledger: Ledger): StringBed {
+  if (findOpenStringing(ledger)) {
+    return 'intact';
+  }
+  return ledger.at(-1)?.endReason === 'broken' ? 'broken' : 'none';
 }
 
 /** An open stringing counts up to `today`, which after a flight west can precede `strungOn`. */

@@ -20,6 +20,8 @@ export const SPEC_RANGES = {
 
 export type SpecName = keyof typeof SPEC_RANGES;
 
+export const SPEC_NAMES = Object.keys(SPEC_RANGES) as SpecName[];
+
 export const TENSION_RANGES = {
   lb: {min: 20, max: 90},
   kg: {min: 10, max: 40},

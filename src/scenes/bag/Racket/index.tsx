@@ -1,6 +1,7 @@
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import Svg, {Ellipse, Path} from 'react-native-svg';
+import type {StringBed} from 'domain/bag/ledger';
 import {useTheme} from 'theme';
 import {FRAME_COLORS} from 'theme/bagColors';
 import {
@@ -17,7 +18,7 @@ interface RacketProps {
   /** The frame's index in the bag, which selects its colour. */
   frameIndex: number;
   height: number;
-  stringBed: 'intact' | 'broken' | 'none';
+  stringBed: StringBed;
 }
 
 /** Decorative. It must lie on the card colour, which fills the gap in a broken string bed. */

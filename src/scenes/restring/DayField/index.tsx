@@ -1,0 +1,80 @@
+import {useState, type ReactElement} from 'react';
+import {useController} from 'react-hook-form';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {countDays, formatDay} from 'domain/bag/calendarDay';
+import {Icon} from 'components/Icon';
+import {Text} from 'components/Text';
+import {FieldError, useFieldStyles} from 'components/TextField';
+import {Touchable} from 'components/Touchable';
+import {translate} from 'i18n';
+import {useToday} from 'scenes/bag/useToday';
+import {useServices} from 'services/ServicesContext';
+
+function formatRelativeDay(day: string, today: string): string {
+  switch (countDays(day, today)) {
+    case 0:
+      return translate('bag.day.today');
+    case 1:
+      return translate('bag.day.yesterday');
+    default:
+      return formatDay(day, today);
+  }
+}
+
+interface DayFieldProps {
+  /** The path of a calendar day in the enclosing form. */
+  name: string;
+  label: string;
+  latestDay: string;
+}
+
+export function DayField({
+  name,
+  label,
+  latestDay,
+}: DayFieldProps): ReactElement {
+  const fieldStyles = useFieldStyles();
+  const {DatePicker} = useServices();
+  const today = useToday();
+  const {field, fieldState} = useController<Record<string, string>>({name});
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const dayText = formatRelativeDay(field.value, today);
+  return (
+    <View>
+      <Touchable
+        label={`${label}, ${dayText}`}
+        aria-expanded={isPickerOpen}
+        onPress={() => {
+          Keyboard.dismiss();
+          setIsPickerOpen(!isPickerOpen);
+        }}
+        style={[
+          fieldStyles.box,
+          isPickerOpen && fieldStyles.focused,
+          fieldState.invalid && fieldStyles.invalid,
+        ]}>
+        <View style={styles.texts}>
+          <Text variant="label" color="textSecondary">
+            {label}
+          </Text>
+          <Text variant="subheading">{dayText}</Text>
+        </View>
+        <Icon name={isPickerOpen ? 'chevron-up' : 'calendar-blank-outline'} />
+      </Touchable>
+      <FieldError message={fieldState.error?.message} />
+      {isPickerOpen && (
+        <DatePicker
+          label={label}
+          value={field.value}
+          maximumDate={latestDay}
+          onChange={field.onChange}
+          onDismiss={() => setIsPickerOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  texts: {flex: 1, gap: 1, paddingLeft: 14, paddingVertical: 7},
+});

@@ -1,0 +1,74 @@
+import type {ReactElement} from 'react';
+import {useController, useWatch} from 'react-hook-form';
+import {Keyboard, View} from 'react-native';
+import {FieldError, TextField} from 'components/TextField';
+import {translate} from 'i18n';
+import type {StringJobForm} from '../stringJobRules';
+import {useStyles} from './styles';
+import {Suggestions} from './Suggestions';
+import {TensionStepper} from './TensionStepper';
+
+export type StringDirection = 'mains' | 'crosses';
+
+interface StringRowProps {
+  direction: StringDirection;
+  hasSuggestions: boolean;
+  onNameFocus: () => void;
+  onSuggestionChosen: () => void;
+}
+
+/** The name and tension of the mains or the crosses. */
+export function StringRow({
+  direction,
+  hasSuggestions,
+  onNameFocus,
+  onSuggestionChosen,
+}: StringRowProps): ReactElement {
+  const styles = useStyles();
+  const name = useController<StringJobForm, `job.${StringDirection}`>({
+    name: `job.${direction}`,
+  });
+  const tension = useController<StringJobForm, `job.${StringDirection}Tension`>(
+    {name: `job.${direction}Tension`},
+  );
+  const job = useWatch<StringJobForm, 'job'>({name: 'job'});
+  return (
+    <View>
+      <View style={styles.row}>
+        <TextField
+          ref={name.field.ref}
+          label={translate(`bag.job.${direction}`)}
+          placeholder={translate(`bag.job.${direction}Placeholder`)}
+          value={name.field.value}
+          error={name.fieldState.error?.message}
+          onChangeText={name.field.onChange}
+          onFocus={onNameFocus}
+          autoCapitalize="words"
+          autoCorrect={false}
+          returnKeyType="done"
+          style={styles.name}
+        />
+        <TensionStepper
+          ref={tension.field.ref}
+          label={translate(`bag.job.${direction}Tension`)}
+          value={tension.field.value}
+          inheritedValue={direction === 'crosses' ? job.mainsTension : ''}
+          unit={job.unit}
+          isInvalid={tension.fieldState.invalid}
+          onChange={tension.field.onChange}
+        />
+      </View>
+      <FieldError message={tension.fieldState.error?.message} />
+      {hasSuggestions && (
+        <Suggestions
+          text={name.field.value}
+          onChoose={suggestion => {
+            name.field.onChange(suggestion);
+            Keyboard.dismiss();
+            onSuggestionChosen();
+          }}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+import {StyleSheet} from 'react-native';
+import {createStylesHook, spacing, typography} from 'theme';
+
+export const useStyles = createStylesHook(({colors}) =>
+  StyleSheet.create({
+    row: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm},
+    name: {flex: 1},
+    stepper: {paddingRight: 0},
+    tensionInput: {
+      width: 52,
+      alignSelf: 'stretch',
+      padding: 0,
+      textAlign: 'center',
+      fontFamily: typography.heading.fontFamily,
+      fontSize: typography.heading.fontSize,
+      color: colors.text,
+      outlineWidth: 0,
+      outlineStyle: 'solid',
+    },
+    emptyTensionInput: {fontFamily: typography.body.fontFamily},
+    suggestions: {gap: spacing.sm, paddingTop: spacing.sm},
+  }),
+);
