@@ -7,7 +7,7 @@ export const FOOTWORK_DRILLS: Pattern[] = [
     ...COURT,
     id: 'spider-run',
     title: 'Spider run',
-    description: 'Five cones, back each time',
+    description: 'Five cones and back',
     situation: 'No ball, against the clock',
     players: {A: [0, 11.9]},
     equipment: {
@@ -42,7 +42,7 @@ export const FOOTWORK_DRILLS: Pattern[] = [
     ...COURT,
     id: 'cone-slalom',
     title: 'Slalom to the net',
-    description: 'Weave in, then split step',
+    description: 'Weave, then split step',
     situation: 'No ball, three rounds',
     players: {A: [0, 13.4]},
     equipment: {

@@ -51,7 +51,7 @@ export const PADEL_PATTERNS: Pattern[] = [
     ...COURT,
     id: 'padel-australian-serve',
     title: 'Australian serve',
-    description: 'Serve and keep your side',
+    description: 'Stay on your best side',
     situation: 'Serve from the left',
     players: {A1: [-1, 7.7], A2: [-2.6, 3], B1: [-2.5, -8.2], B2: [2.4, -8]},
     steps: [
@@ -83,7 +83,7 @@ export const PADEL_PATTERNS: Pattern[] = [
     ...COURT,
     id: 'padel-lob-take-net',
     title: 'Lob and take the net',
-    description: 'Go over, move up together',
+    description: 'Go over, then move up',
     situation: 'Defending at the back',
     players: TEAM_B_AT_NET,
     steps: [
@@ -183,7 +183,7 @@ export const PADEL_PATTERNS: Pattern[] = [
     ...COURT,
     id: 'padel-chiquita',
     title: 'Chiquita',
-    description: 'Soft to the feet, move in',
+    description: 'Soft and low, then in',
     situation: 'Defending at the back',
     players: TEAM_B_AT_NET,
     steps: [
@@ -224,7 +224,7 @@ export const PADEL_PATTERNS: Pattern[] = [
     ...COURT,
     id: 'padel-bajada',
     title: 'Bajada',
-    description: 'Attack off the back glass',
+    description: 'Attack the rebound',
     situation: 'Lobbed at the net',
     players: TEAM_A_AT_NET,
     steps: [

@@ -12,7 +12,7 @@ export const PADEL_AND_PICKLEBALL_DRILLS: Pattern[] = [
     ...PADEL,
     id: 'padel-glass-defence',
     title: 'Off the glass',
-    description: 'Back wall, then side wall',
+    description: 'Back wall, side wall',
     situation: 'Two balls, then rotate',
     players: {A: [0, 7], C: [1, -3.6]},
     equipment: {
@@ -90,7 +90,7 @@ export const PADEL_AND_PICKLEBALL_DRILLS: Pattern[] = [
     ...PICKLEBALL,
     id: 'pickleball-drop-ladder',
     title: 'Drop ladder',
-    description: 'Three drops, closer each time',
+    description: 'Closer with each drop',
     situation: 'Move up after a good drop',
     players: {A: [0, 7], C: [0, -2.8]},
     equipment: {
@@ -164,7 +164,7 @@ export const PADEL_AND_PICKLEBALL_DRILLS: Pattern[] = [
     ...PICKLEBALL,
     id: 'pickleball-dink-figure-eight',
     title: 'Dink figure eight',
-    description: 'One straight, one across',
+    description: 'One line, one across',
     situation: 'Live ball at the line',
     players: {A: [1.6, 2.5], B: [0, -2.5]},
     steps: [

@@ -195,7 +195,7 @@ export const PICKLEBALL_PATTERNS: Pattern[] = [
     ...COURT,
     id: 'erne',
     title: 'Erne',
-    description: 'Volley from the sideline',
+    description: 'Volley from out wide',
     situation: 'All four at the line',
     players: KITCHEN_LINE,
     steps: [

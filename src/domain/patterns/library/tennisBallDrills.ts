@@ -7,7 +7,7 @@ export const TENNIS_BALL_DRILLS: Pattern[] = [
     ...COURT,
     id: 'spanish-cross',
     title: 'Spanish cross',
-    description: 'Defend deep, attack short',
+    description: 'Defend, then attack',
     situation: 'Four balls, then rest',
     players: {A: [0, 13.2], C: [0, -5.6]},
     equipment: {
@@ -84,7 +84,7 @@ export const TENNIS_BALL_DRILLS: Pattern[] = [
     ...COURT,
     id: 'first-and-second-volley',
     title: 'Two volleys',
-    description: 'Deep first, then the angle',
+    description: 'Deep, then the angle',
     situation: 'Two balls, then rotate',
     players: {A: [1, 9.6], C: [-0.6, -10]},
     equipment: {
@@ -115,7 +115,7 @@ export const TENNIS_BALL_DRILLS: Pattern[] = [
     ...COURT,
     id: 'crosscourt-three-depths',
     title: 'Three depths',
-    description: 'One forehand, three targets',
+    description: 'Crosscourt forehands',
     situation: 'Recover after each ball',
     players: {A: [0, 12.6], C: [2.6, -8.4]},
     equipment: {
@@ -176,7 +176,7 @@ export const TENNIS_BALL_DRILLS: Pattern[] = [
     id: 'serve-and-drive-volley',
     title: 'Serve, drive volley',
     description: 'Take the floater early',
-    situation: 'Deuce side',
+    situation: 'Serving to the deuce side',
     players: {A: [0.7, 12.7], C: [-3.6, -11.4]},
     equipment: {
       basket: [[-2.3, -11.9]],
@@ -201,7 +201,7 @@ export const TENNIS_BALL_DRILLS: Pattern[] = [
     ...COURT,
     id: 'approach-volley-overhead',
     title: 'Three-ball attack',
-    description: 'Approach, volley, overhead',
+    description: 'Drive, volley, smash',
     situation: 'Three balls, then rotate',
     players: {A: [0, 12.6], C: [-0.4, -11.2]},
     equipment: {

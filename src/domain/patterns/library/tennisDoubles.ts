@@ -66,8 +66,8 @@ export const TENNIS_DOUBLES_PATTERNS: Pattern[] = [
     ...COURT,
     id: 'i-formation',
     title: 'I-formation',
-    description: 'Keep the returner guessing',
-    situation: 'Deuce side, signal: right',
+    description: 'Hide which way you go',
+    situation: 'Deuce serve, signal: right',
     players: {
       A1: [0.5, 12.7],
       A2: [-0.2, 3],
@@ -132,7 +132,7 @@ export const TENNIS_DOUBLES_PATTERNS: Pattern[] = [
     ...COURT,
     id: 'serve-and-volley-both-up',
     title: 'Both up',
-    description: 'Serve, volley, own the net',
+    description: 'Serve, volley, close in',
     situation: 'First serve, deuce side',
     players: DEUCE_SERVE,
     steps: [
@@ -237,7 +237,7 @@ export const TENNIS_DOUBLES_PATTERNS: Pattern[] = [
     ...COURT,
     id: 'both-back-on-return',
     title: 'Both back',
-    description: 'Buy time against a poacher',
+    description: 'Blunt a good poacher',
     situation: 'Their big first serve',
     players: {
       A1: [3.9, 12.7],

@@ -1,6 +1,7 @@
 import {getSide} from '../../court';
 import type {Point} from '../../geometry';
 import {findIncomingShot, isHitterInReach} from '../ball';
+import {findRallyBounce, isGroundstrokePosition} from '../bounces';
 import {translatePoint} from '../coordinates';
 import {normalizePlay} from '../normalizePlay';
 import {refitPath} from '../pathShape';
@@ -36,6 +37,20 @@ function replaceShotEnd(play: Play, shot: Shot): Play {
   return commitEdit(play, bringHitterToBall(followed, reply));
 }
 
+/** Supplies a bounce when the new end turns the reply from a volley into a groundstroke. */
+function addBounceForReply(play: Play, originalEnd: Point, shot: Shot): Shot {
+  const reply = findShotAfter(play, shot.order);
+  const needsBounce =
+    shot.bounceFraction === null &&
+    reply !== undefined &&
+    findIncomingShot(play, reply) !== undefined &&
+    !isGroundstrokePosition(play.sport, originalEnd) &&
+    isGroundstrokePosition(play.sport, shot.end);
+  return needsBounce
+    ? {...shot, bounceFraction: findRallyBounce(play, shot)}
+    : shot;
+}
+
 /** Moves the end of a shot or move; the start of the ball's or player's next path follows. */
 export function movePathEnd(play: Play, pathId: string, end: Point): Play {
   const path = findPath(play, pathId);
@@ -46,9 +61,11 @@ export function movePathEnd(play: Play, pathId: string, end: Point): Play {
   if (moved === path) {
     return play;
   }
-  return moved.kind === 'shot'
-    ? replaceShotEnd(play, applyWallRebound(play, moved))
-    : commitEdit(play, replacePath(play, moved));
+  if (moved.kind === 'move') {
+    return commitEdit(play, replacePath(play, moved));
+  }
+  const shot = applyWallRebound(play, moved);
+  return replaceShotEnd(play, addBounceForReply(play, path.end, shot));
 }
 
 /** Moves the point where a padel rebound comes to rest. It stays on its side, but a smash may clear the side fence. */

@@ -152,6 +152,16 @@ describe('a rally shot', () => {
     expect(bounce.y).toBeGreaterThan(-11.885);
   });
 
+  test('that was volleyed bounces once its end moves behind the service line', () => {
+    const play = movePathEnd(
+      createRepliedShot('tennis', 1, -4),
+      'shot',
+      createPoint(1, -11),
+    );
+
+    expect(getBounceMeters(play, 'shot').y).toBeCloseTo(-8.3, 0);
+  });
+
   test('without a reply ends where it lands', () => {
     expect(getShot(createRallyPlay(), 'shot-3').bounceFraction).toBeNull();
   });
