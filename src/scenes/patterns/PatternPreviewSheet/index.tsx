@@ -2,7 +2,9 @@ import {useState, type ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from 'components/Button';
+import {useOverlayState} from 'components/Overlay/OverlayLayer';
 import {PlayPreview} from 'components/PlayPreview';
+import {PlayThumbnail} from 'components/PlayThumbnail';
 import {Sheet} from 'components/Sheet';
 import {Tag} from 'components/Tag';
 import {Text} from 'components/Text';
@@ -39,6 +41,8 @@ export function PatternPreviewSheet({
     MIN_PREVIEW_HEIGHT_DP,
     MAX_PREVIEW_HEIGHT_DP,
   );
+  // A closing sheet shows a still, so that its playback does not overlap with the opening board.
+  const Picture = useOverlayState().isTop ? PlayPreview : PlayThumbnail;
   const shotCount = getShots(play).length;
 
   return (
@@ -50,11 +54,7 @@ export function PatternPreviewSheet({
         style={{height: previewHeight}}
         onLayout={event => setPreviewWidth(event.nativeEvent.layout.width)}>
         {previewWidth > 0 && (
-          <PlayPreview
-            play={play}
-            width={previewWidth}
-            height={previewHeight}
-          />
+          <Picture play={play} width={previewWidth} height={previewHeight} />
         )}
       </View>
       <View style={styles.details}>
