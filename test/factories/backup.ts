@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+import {repairLedger} from 'domain/bag/repairLedger';
 import type {FrameRecord} from 'domain/bag/schema';
 import {
   formatGenerationFileName,
@@ -5,6 +7,7 @@ import {
 } from 'domain/backup/generations';
 import {flattenBag} from 'domain/backup/mergeBag';
 import {FORMAT_VERSION} from 'domain/formatVersion';
+import {buildFrame, createStringingsArbitrary, dayArbitrary} from './bag';
 
 export interface BackupContent {
   plays?: unknown[];
@@ -45,3 +48,17 @@ export function buildGenerationFileName(
 ): string {
   return formatGenerationFileName(buildGenerationLabel(overrides), 0, 1);
 }
+
+function createFrameRecordArbitrary(id: string): fc.Arbitrary<FrameRecord> {
+  return fc
+    .tuple(dayArbitrary, createStringingsArbitrary(id))
+    .map(([day, stringings]) => ({
+      frame: buildFrame({id, name: day, updatedAt: `${day}T10:00:00.000Z`}),
+      stringings: repairLedger(stringings),
+    }));
+}
+
+/** Consistent bags, sorted by frame id. Ids come from a small set, so two bags often share some. */
+export const bagArbitrary: fc.Arbitrary<FrameRecord[]> = fc
+  .subarray(['frame-a', 'frame-b', 'frame-c'])
+  .chain(ids => fc.tuple(...ids.map(createFrameRecordArbitrary)));

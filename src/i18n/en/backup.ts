@@ -37,7 +37,7 @@ export const backup = {
     title: 'Restore',
     loading: 'Looking for backups',
     intro:
-      'Restoring adds a backup to what you have now. You see what will change first, and nothing is deleted.',
+      'Restoring adds to what you have now. You see what will change before it does.',
     thisDevice: 'This device',
     otherDevice: 'Another device',
     emptyTitle: 'No backups yet',
@@ -53,7 +53,7 @@ export const backup = {
   },
   offer: {
     title: 'Restore your backup?',
-    message: 'Welcome back. You can also do this later, in Settings.',
+    message: 'Welcome back. You can also restore it later from Settings.',
     decline: 'Not now',
   },
   import: {
@@ -67,32 +67,20 @@ export const backup = {
     framesQuestion: {one: 'Import 1 frame?', other: 'Import %{count} frames?'},
     preview: {
       new: {one: '1 new play', other: '%{count} new plays'},
-      newer: {
-        one: '1 newer version of a play you have',
-        other: '%{count} newer versions of plays you have',
-      },
-      duplicate: {
-        one: '1 is already in your playbook',
-        other: '%{count} are already in your playbook',
-      },
-      older: {
-        one: '1 is older than yours and will be skipped',
-        other: '%{count} are older than yours and will be skipped',
-      },
+      newer: '%{count} newer than yours',
+      duplicate: '%{count} already in your playbook',
+      older: '%{count} older than yours, skipped',
       unreadable: {
-        one: "1 item can't be read and will be left out",
-        other: "%{count} items can't be read and will be left out",
+        one: "1 item can't be read",
+        other: "%{count} items can't be read",
       },
     },
     keepBoth: 'Keep both',
     keepBothOn: {
-      one: 'Adds 1 changed play beside yours',
-      other: 'Adds %{count} changed plays beside yours',
+      one: 'Adds 1 play as a copy',
+      other: 'Adds %{count} plays as copies',
     },
-    keepBothOff: {
-      one: 'Off: 1 of your plays is replaced',
-      other: 'Off: %{count} of your plays are replaced',
-    },
+    keepBothOff: 'Replaces %{count} of your plays',
     includeFrames: {one: 'Include 1 frame', other: 'Include %{count} frames'},
     includeFramesDescription: 'With restrings, into My Bag',
     done: {

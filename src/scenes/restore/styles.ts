@@ -7,7 +7,8 @@ export const styles = StyleSheet.create({
     maxWidth: CONTENT_MAX_WIDTH_DP,
     alignSelf: 'center',
     gap: spacing.md,
-    padding: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
   },
   loading: {
     flex: 1,

@@ -8,6 +8,7 @@ export const styles = StyleSheet.create({
     alignSelf: 'center',
     gap: spacing.md,
     padding: spacing.lg,
+    paddingTop: spacing.sm,
   },
   version: {marginTop: spacing.xs, textAlign: 'center'},
 });

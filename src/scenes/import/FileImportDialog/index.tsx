@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {Button} from 'components/Button';
-import {ProgressBar} from 'components/ProgressBar';
 import type {BackupSource} from 'data/import/readBackupSource';
 import {translate} from 'i18n';
 import {ImportDialog} from '../ImportDialog';
 import {ImportFailureDialog} from '../ImportFailureDialog';
+import {ImportProgress} from '../ImportProgress';
 import {ConfirmStep} from './ConfirmStep';
 import {ResultStep} from './ResultStep';
 import {useFileImportViewModel} from './useFileImportViewModel';
@@ -29,7 +29,7 @@ export function FileImportDialog({
           icon="file-search-outline"
           title={translate('backup.import.reading')}
           onClose={onClose}>
-          <ProgressBar
+          <ImportProgress
             label={translate('backup.import.reading')}
             fraction={state.fraction}
           />
@@ -55,7 +55,7 @@ export function FileImportDialog({
           title={translate('backup.import.importing')}
           message={translate('backup.import.keepOpen')}
           onClose={ignoreDismissal}>
-          <ProgressBar
+          <ImportProgress
             label={translate('backup.import.importing')}
             fraction={state.fraction}
           />

@@ -1,5 +1,10 @@
 import {useEffect, type ReactElement, type ReactNode} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {DialogCard} from 'components/Dialog';
 import {Icon, type IconName} from 'components/Icon';
 import {Text} from 'components/Text';
@@ -10,6 +15,9 @@ const TONE_COLORS = {
   accent: {fill: 'accent', content: 'onAccent'},
   danger: {fill: 'dangerTint', content: 'danger'},
 } satisfies Record<string, {fill: ColorName; content: ColorName}>;
+
+/** In a shorter window the icon's space goes to the buttons. */
+const MIN_ICON_WINDOW_HEIGHT_DP = 640;
 
 interface ImportDialogProps {
   icon: IconName;
@@ -30,14 +38,17 @@ export function ImportDialog({
   children,
 }: ImportDialogProps): ReactElement {
   const {colors} = useTheme();
+  const {height} = useWindowDimensions();
   const {fill, content} = TONE_COLORS[tone];
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   return (
     <DialogCard label={title} onClose={onClose}>
       <View style={styles.heading}>
-        <View style={[styles.iconCircle, {backgroundColor: colors[fill]}]}>
-          <Icon name={icon} size={28} color={content} />
-        </View>
+        {height >= MIN_ICON_WINDOW_HEIGHT_DP && (
+          <View style={[styles.iconCircle, {backgroundColor: colors[fill]}]}>
+            <Icon name={icon} size={28} color={content} />
+          </View>
+        )}
         <Text role="heading" variant="heading" style={styles.text}>
           {title}
         </Text>

@@ -1,12 +1,11 @@
 import type {ReactElement} from 'react';
-import {ActivityIndicator} from 'react-native';
 import {Button} from 'components/Button';
 import {Notice} from 'components/Notice';
 import {translate} from 'i18n';
 import {useIsOnline} from 'services/useIsOnline';
-import {useTheme} from 'theme';
 import {ImportDialog} from '../ImportDialog';
 import {ImportFailureDialog} from '../ImportFailureDialog';
+import {ImportProgress} from '../ImportProgress';
 import {LinkedPlayCard} from './LinkedPlayCard';
 import {useLinkImportViewModel} from './useLinkImportViewModel';
 
@@ -19,7 +18,6 @@ export function LinkImportDialog({
   shareId,
   onClose,
 }: LinkImportDialogProps): ReactElement {
-  const {colors} = useTheme();
   const isOnline = useIsOnline();
   const {state, startImport, retry} = useLinkImportViewModel(shareId, onClose);
   const cancelButton = (
@@ -38,7 +36,10 @@ export function LinkImportDialog({
           icon="link-variant"
           title={translate('backup.import.link.opening')}
           onClose={onClose}>
-          <ActivityIndicator aria-hidden color={colors.link} />
+          <ImportProgress
+            label={translate('backup.import.link.opening')}
+            fraction={0}
+          />
           {cancelButton}
         </ImportDialog>
       );
