@@ -12,7 +12,7 @@ import {normalizePoint} from './coordinates';
 import {getPlayers} from './records';
 import type {Piece, Play, Player, Shot} from './types';
 
-export const REACH_METERS = 1.5;
+const REACH_METERS = 1.5;
 
 /** The distance, in surface widths, at which a ball and a player token are both visible. */
 const BALL_GAP_SURFACE_WIDTHS = 0.07;

@@ -1,4 +1,4 @@
-import type {Pattern} from '../types';
+import type {Pattern, PatternStep} from '../types';
 
 const COURT = {sport: 'pickleball', format: 'doubles', isDrill: false} as const;
 
@@ -15,6 +15,10 @@ const KITCHEN_LINE: Pattern['players'] = {
   B2: [1.6, -2.5],
 };
 
+const DEEP_SERVE: PatternStep = {
+  shot: {by: 'A1', type: 'flat', to: [-2.3, -7], bounceDepth: 5.5},
+};
+
 export const PICKLEBALL_PATTERNS: Pattern[] = [
   {
     ...COURT,
@@ -24,7 +28,7 @@ export const PICKLEBALL_PATTERNS: Pattern[] = [
     situation: 'Serving from the right',
     players: EVEN_SERVE,
     steps: [
-      {shot: {by: 'A1', type: 'flat', to: [-2.3, -7], bounceDepth: 5.5}},
+      DEEP_SERVE,
       {
         shot: {
           by: 'B1',
@@ -68,7 +72,7 @@ export const PICKLEBALL_PATTERNS: Pattern[] = [
     situation: 'Serving from the right',
     players: EVEN_SERVE,
     steps: [
-      {shot: {by: 'A1', type: 'flat', to: [-2.3, -7], bounceDepth: 5.5}},
+      DEEP_SERVE,
       {
         shot: {
           by: 'B1',
@@ -109,7 +113,7 @@ export const PICKLEBALL_PATTERNS: Pattern[] = [
     situation: 'Serving from the right',
     players: EVEN_SERVE,
     steps: [
-      {shot: {by: 'A1', type: 'flat', to: [-2.3, -7], bounceDepth: 5.5}},
+      DEEP_SERVE,
       {
         shot: {
           by: 'B1',
