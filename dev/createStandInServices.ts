@@ -9,13 +9,12 @@ import {createFakeShareApi, SHARE_API_BEHAVIOURS} from './standIns/shareApi';
 
 /** `query` selects each stand-in's behaviour; docs/development.md lists the parameters. */
 export function createStandInServices(query: URLSearchParams): Services {
-  const mediaStandIns = createMediaStandIns(query);
   const shareBehaviour = SHARE_API_BEHAVIOURS.find(
     name => name === query.get('share'),
   );
   return {
-    ...mediaStandIns,
-    ...createPlatformStandIns(query, mediaStandIns.fileStore),
+    ...createMediaStandIns(query),
+    ...createPlatformStandIns(query),
     DatePicker,
     haptics: createHaptics(),
     keyValueStore: createKeyValueStore(),

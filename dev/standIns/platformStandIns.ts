@@ -1,4 +1,3 @@
-import type {FileStore} from 'services/FileStore';
 import type {Services} from 'services/Services';
 import {createBackupStore} from './backupStore';
 import {createBilling} from './billing';
@@ -11,7 +10,6 @@ type PlatformServices = Pick<
 
 export function createPlatformStandIns(
   query: URLSearchParams,
-  _fileStore: FileStore,
 ): PlatformServices {
   return {
     backupStore: createBackupStore(query),
