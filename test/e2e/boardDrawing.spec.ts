@@ -121,18 +121,12 @@ test('one undo removes a whole stroke, and redo restores it', async ({
 
 test('the draft follows the finger before anything is saved', async ({
   page,
-  touch,
+
   openBoard,
   board,
 }) => {
   await openBoard(createSinglesPlay());
-  const points = await board.convertToPage(
-    await board.getBallPosition(),
-    RALLY_ENDS[0],
-  );
-
-  await touch.press(points[0]);
-  await touch.moveAlong(points);
+  await board.startDrag(await board.getBallPosition(), RALLY_ENDS[0]);
 
   await expect(async () =>
     expectNear(await board.getPosition('draft-ball'), RALLY_ENDS[0]),

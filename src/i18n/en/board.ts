@@ -15,6 +15,7 @@ export const board = {
   share: 'Share',
   plays: 'Plays',
   fit: 'Fit',
+  selected: 'Selected',
   tools: {
     player: 'Player',
     feed: 'Feed',

@@ -9,6 +9,7 @@ import {selectSettings, settingsChanged} from 'data/settings/settingsSlice';
 import {duplicatePlay} from 'domain/play/createPlay';
 import type {Play} from 'domain/play/types';
 import {translate} from 'i18n';
+import {FlagBrokenSheet} from 'scenes/bag/FlagBrokenSheet';
 import {useShowBoard} from 'scenes/navigation/useShowBoard';
 import {SharePlaySheet} from 'scenes/share';
 import {useServices} from 'services/ServicesContext';
@@ -25,6 +26,7 @@ interface PlayEditorProps {
 
 function useMenuActions(): PlayMenuAction[] {
   const dispatch = useAppDispatch();
+  const openOverlay = useOpenOverlay();
   const showToast = useShowToast();
   const showBoard = useShowBoard();
   return [
@@ -39,6 +41,12 @@ function useMenuActions(): PlayMenuAction[] {
         showBoard(copy.id);
         showToast({message: translate('board.menu.duplicated')});
       },
+    },
+    {
+      icon: 'flag-outline',
+      label: translate('board.menu.flag'),
+      description: translate('board.menu.flagDescription'),
+      onPress: () => openOverlay(close => <FlagBrokenSheet onClose={close} />),
     },
   ];
 }

@@ -48,6 +48,13 @@ export class BoardDriver {
     await this.touch.drag(await this.convertToPage(...points));
   }
 
+  /** Moves through the points and leaves the finger down. */
+  async startDrag(...points: Point[]) {
+    const pagePoints = await this.convertToPage(...points);
+    await this.touch.press(pagePoints[0]);
+    await this.touch.moveAlong(pagePoints);
+  }
+
   async dragBall(...points: Point[]) {
     await this.drag(await this.getBallPosition(), ...points);
   }

@@ -68,9 +68,13 @@ export function Stage({
       <PinInView
         pinY={entry && projectPoint(snapshot.viewport, entry.pin).y}
         barTop={barTop}>
-        <Court snapshot={snapshot} playback={playback} onCommand={runCommand} />
+        <Court
+          snapshot={snapshot}
+          playback={playback}
+          onCommand={runCommand}
+          hint={hasControls && hint && <HintBubble hint={hint} area={area} />}
+        />
       </PinInView>
-      {hasControls && hint && <HintBubble hint={hint} area={area} />}
       {hasControls && <ToolRail edge="right" actions={toolActions} />}
       {hasControls && hasLeftRail && (
         <ToolRail

@@ -6,14 +6,14 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 import {Shapes} from 'components/DisplayListView/Shapes';
-import {getEquipment} from 'domain/play/records';
+import {getEquipment, getPlayers} from 'domain/play/records';
 import {getCourtColors} from 'drawing/colors';
 import {drawCourt} from 'drawing/court';
 import {getVisiblePaths} from 'drawing/focus';
 import {drawPlayPath} from 'drawing/paths';
-import {drawEquipment} from 'drawing/pieces';
+import {drawEquipment, drawToken} from 'drawing/pieces';
 import {fadeShapes} from 'drawing/shapes';
-import type {Viewport} from 'drawing/viewport';
+import {getSymbolScale, projectPoint, type Viewport} from 'drawing/viewport';
 import {useTheme} from 'theme';
 import type {BoardSnapshot} from '../gestures/snapshot';
 import type {Zoom} from '../gestures/zoom';
@@ -35,11 +35,16 @@ const Underlay = memo(({snapshot}: {snapshot: BoardSnapshot}) => {
   const {name: themeName} = useTheme();
   const {x: left, y: top, width, height} = fittedViewport.surface;
   const zoomed = viewport.surface;
+  const isStopped = focus.status === 'stopped';
+  const scale = getSymbolScale(viewport);
   const shapes = [
     ...drawCourt(play.sport, viewport, themeName),
     ...drawEquipment(getEquipment(play), viewport),
     ...getVisiblePaths(play, focus).flatMap(({path, alpha}) =>
-      fadeShapes(drawPlayPath(play, path, viewport, false), alpha),
+      fadeShapes(drawPlayPath(play, path, viewport, isStopped), alpha),
+    ),
+    ...(isStopped ? getPlayers(play) : []).flatMap(player =>
+      drawToken(player, projectPoint(viewport, player), scale),
     ),
   ];
   return (

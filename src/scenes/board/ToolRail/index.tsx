@@ -3,6 +3,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {Icon} from 'components/Icon';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
+import {translate} from 'i18n';
 import {createStylesHook, radii, spacing} from 'theme';
 import type {BoardAction} from '../boardAction';
 
@@ -34,7 +35,8 @@ export function ToolRail({edge, actions}: ToolRailProps): ReactElement {
             key={label}
             label={label}
             aria-pressed={isOn}
-            accessibilityState={{selected: isOn}}
+            // Phones ignore `aria-pressed`.
+            accessibilityHint={isOn ? translate('board.selected') : undefined}
             disabled={isDisabled}
             onPress={onPress}
             style={[styles.button, isOn && styles.selectedButton]}>

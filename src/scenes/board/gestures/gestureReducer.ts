@@ -60,7 +60,8 @@ function startDragging(origin: Point, snapshot: BoardSnapshot): GestureState {
   const {play, zoom} = snapshot;
   const drag = beginDrag(snapshot, origin);
   if (drag === null) {
-    return {name: 'dragging', origin, zoom};
+    // At 1× there is nothing to pan, and `idle` ignores the rest of the touch.
+    return zoom.scale > 1 ? {name: 'dragging', origin, zoom} : IDLE;
   }
   const edit: EditDrag = {snapshot, drag, result: {play, kind: 'other'}};
   return {name: 'dragging', origin, edit};

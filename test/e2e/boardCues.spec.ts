@@ -1,0 +1,141 @@
+import {getPointOnCurve} from 'domain/geometry';
+import {getPathPointAt} from 'domain/play/pathProgress';
+import {getCues, getEquipment} from 'domain/play/records';
+import {createRallyPlay, createSinglesPlay} from '../factories/plays';
+import {getCue, getShot} from '../unit/domain/play/support/inspectPlay';
+import {expect, expectNear, test} from './support/boardFixtures';
+import {getButton} from './support/fixtures';
+import {getBox} from './support/touch';
+
+const rally = createRallyPlay();
+const LONGEST_TEXT = 'Split step as the opponent makes contact';
+
+test('a cue is pinned to the tapped point of a shot and follows a reshape', async ({
+  openBoard,
+  board,
+  waitForPlay,
+}) => {
+  const shot = getShot(rally, 'shot-2');
+  await openBoard(rally);
+
+  await board.addCue(getPointOnCurve(shot, 0.7), 'Take it early');
+  const pinned = await waitForPlay(saved => getCues(saved).length === 3);
+  expectNear(getCues(pinned)[2], getPointOnCurve(shot, 0.7));
+
+  await board.drag(getPointOnCurve(shot, 0.5), {x: 0.05, y: 0.55});
+  const play = await waitForPlay(saved => saved.updatedAt > pinned.updatedAt);
+  expectNear(getCues(play)[2], getPathPointAt(getShot(play, 'shot-2'), 0.7));
+});
+
+test('a cue placed while paused takes that moment', async ({
+  page,
+  openBoard,
+  board,
+  waitForPlay,
+}) => {
+  await openBoard(rally);
+  await getButton(page, 'Next shot').tap();
+
+  await board.addCue({x: 0.8, y: 0.8}, 'Recover');
+
+  const play = await waitForPlay(saved => getCues(saved).length === 3);
+  expect(getCues(play)[2].timing).toEqual({order: 0, fraction: 1});
+});
+
+test('a tap outside the field keeps the typed text', async ({
+  page,
+  openBoard,
+  board,
+  waitForPlay,
+}) => {
+  await openBoard(createSinglesPlay());
+  await board.selectTool('Cue');
+  await board.tap({x: 0.5, y: 0.7});
+  await page.getByRole('textbox').fill('Stay low');
+
+  await board.tap({x: 0.5, y: 0.3});
+
+  await waitForPlay(saved => getCues(saved)[0]?.label === 'Stay low');
+  await expect(page.getByRole('textbox')).toHaveCount(0);
+});
+
+test('the field stops at 40 code points', async ({page, openBoard, board}) => {
+  await openBoard(createSinglesPlay());
+  await board.selectTool('Cue');
+  await board.tap({x: 0.5, y: 0.7});
+
+  await page.getByRole('textbox').fill('🎾'.repeat(41));
+
+  await expect(page.getByRole('textbox')).toHaveValue('🎾'.repeat(40));
+});
+
+test('the inspector edits a cue’s text', async ({
+  page,
+  openBoard,
+  board,
+  waitForPlay,
+}) => {
+  await openBoard(rally);
+  await board.tap(getCue(rally, 'cue-1'));
+
+  await getButton(page, /^Edit text/).tap();
+  await page.getByRole('textbox').fill('Serve wide');
+  await page.keyboard.press('Enter');
+
+  await waitForPlay(saved => getCue(saved, 'cue-1').label === 'Serve wide');
+});
+
+test('the inspector makes a cue always visible', async ({
+  page,
+  openBoard,
+  board,
+  waitForPlay,
+}) => {
+  await openBoard(rally);
+  await board.tap(getCue(rally, 'cue-1'));
+
+  await page.getByRole('switch', {name: 'Always visible'}).tap();
+
+  await waitForPlay(saved => getCue(saved, 'cue-1').timing === null);
+});
+
+test.describe('on a 375 × 667 screen', () => {
+  const viewport = {width: 375, height: 667};
+  const keyboardHeight = 300;
+  test.use({viewport});
+
+  test('the field and the pin stay above the keyboard, and later taps land correctly', async ({
+    page,
+    openBoard,
+    board,
+    waitForPlay,
+  }) => {
+    const pin = {x: 0.25, y: 0.9};
+    await openBoard(createSinglesPlay());
+    const surfaceBox = await board.getSurfaceBox();
+    await board.selectTool('Cue');
+    await board.tap(pin);
+    const field = page.getByRole('textbox');
+    await field.fill(LONGEST_TEXT);
+
+    // A browser shows no keyboard; this takes its height from the window.
+    const height = viewport.height - keyboardHeight;
+    await page.setViewportSize({...viewport, height});
+    await expect(field).toBeInViewport({ratio: 1});
+    await expect(async () => {
+      const [{y}] = await board.convertToPage(pin);
+      expect(y).toBeLessThan((await getBox(field)).y - 20);
+      expect(y).toBeGreaterThan(90);
+    }).toPass();
+
+    await page.keyboard.press('Enter');
+    await page.setViewportSize(viewport);
+    await expect.poll(() => board.getSurfaceBox()).toEqual(surfaceBox);
+    await board.selectTool('Cone');
+    await board.tap({x: 0.7, y: 0.3});
+
+    const play = await waitForPlay(saved => getEquipment(saved).length === 1);
+    expectNear(getEquipment(play)[0], {x: 0.7, y: 0.3});
+    expect(getCues(play)[0].label).toBe(LONGEST_TEXT);
+  });
+});
