@@ -37,3 +37,10 @@ def add_error_handlers(app: FastAPI) -> None:
             {"detail": "The web pages are not built. Run `npm run build:web`."},
             status.HTTP_503_SERVICE_UNAVAILABLE,
         )
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+        # Starlette raises the error again after this response, so uvicorn logs its traceback.
+        return JSONResponse(
+            {"detail": "Internal server error."}, status.HTTP_500_INTERNAL_SERVER_ERROR
+        )

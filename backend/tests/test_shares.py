@@ -3,7 +3,9 @@ import re
 import pytest
 from fastapi.testclient import TestClient
 
-from tests.conftest import ClientFactory
+from chalkpoint.app import create_app
+from tests.conftest import ClientFactory, create_settings
+from tests.support.databases import create_temporary_database
 from tests.support.payloads import create_play, create_share, publish_share
 
 
@@ -75,3 +77,12 @@ def test_unknown_share_id_gives_an_uncached_404(client: TestClient, share_id: st
     assert response.status_code == 404
     assert response.json() == {"detail": "No share has this shareId."}
     assert response.headers["Cache-Control"] == "no-store"
+
+
+def test_unexpected_error_gives_a_json_500() -> None:
+    with create_temporary_database() as unmigrated_url:
+        app = create_app(create_settings(database_url=unmigrated_url))
+        with TestClient(app, raise_server_exceptions=False) as client:
+            response = client.post("/shares", json=create_share())
+
+    assert (response.status_code, response.json()) == (500, {"detail": "Internal server error."})

@@ -1,5 +1,5 @@
 export const webBoard = {
-  introTitle: 'Draw it here. Take it on court.',
+  introTitle: 'Draw it here.\nTake it on court.',
   introMessage: 'Sketch a play, watch it run, then send it to your phone.',
   drafts: {
     title: 'Drafts in this browser',
@@ -24,6 +24,8 @@ export const webBoard = {
     title: 'Send to my board',
     creating: 'Creating link…',
     scan: "Scan this with your phone's camera to open the play in Chalkpoint.",
+    scanOrOpen:
+      'Open the play in Chalkpoint on this phone, or scan the code with another.',
     qrCode: 'QR code for the link',
     visibility: 'Anyone with the link can watch this play.',
     copyLink: 'Copy link',

@@ -5,6 +5,7 @@ import {Card} from 'components/Card';
 import {Text} from 'components/Text';
 import {useShowToast} from 'components/Toast';
 import {translate} from 'i18n';
+import {useWindowSizeClass} from 'theme';
 import {urlScheme} from '../../../app.json';
 import {shareApi} from '../shareApi';
 import {QrCode} from './QrCode';
@@ -14,6 +15,7 @@ const QR_CODE_SIZE_DP = 196;
 
 export function LinkDetails({shareId}: {shareId: string}): ReactElement {
   const showToast = useShowToast();
+  const isPhone = useWindowSizeClass() === 'compact';
   const url = shareApi.getShareUrl(shareId);
 
   const copyLink = async () => {
@@ -27,7 +29,9 @@ export function LinkDetails({shareId}: {shareId: string}): ReactElement {
 
   return (
     <>
-      <Text color="textSecondary">{translate('webBoard.send.scan')}</Text>
+      <Text color="textSecondary">
+        {translate(isPhone ? 'webBoard.send.scanOrOpen' : 'webBoard.send.scan')}
+      </Text>
       <Card style={styles.linkCard}>
         <QrCode
           text={url}
@@ -36,7 +40,7 @@ export function LinkDetails({shareId}: {shareId: string}): ReactElement {
         />
         <Text
           selectable
-          variant="bodyStrong"
+          variant="captionStrong"
           color="link"
           style={styles.centeredText}>
           {url}
@@ -44,12 +48,13 @@ export function LinkDetails({shareId}: {shareId: string}): ReactElement {
       </Card>
       <View style={styles.actions}>
         <Button
+          variant={isPhone ? 'secondary' : 'primary'}
           label={translate('webBoard.send.copyLink')}
           onPress={() => void copyLink()}
           style={styles.action}
         />
         <Button
-          variant="secondary"
+          variant={isPhone ? 'primary' : 'secondary'}
           label={translate('webBoard.send.openInApp')}
           onPress={() => location.assign(`${urlScheme}://p/${shareId}`)}
           style={styles.action}

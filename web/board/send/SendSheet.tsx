@@ -7,6 +7,7 @@ import type {Play} from 'domain/play/types';
 import {translate} from 'i18n';
 import {useTheme} from 'theme';
 import {shareApi} from '../shareApi';
+import {useKeyDown} from '../useKeyDown';
 import {useRequest} from '../useRequest';
 import {LinkDetails} from './LinkDetails';
 import {styles} from './styles';
@@ -23,6 +24,7 @@ function createShare(play: Play): Promise<string> {
 export function SendSheet({play, onClose}: SendSheetProps): ReactElement {
   const {colors} = useTheme();
   const {result, retry} = useRequest(createShare, play);
+  useKeyDown(({key}) => key === 'Escape' && onClose());
   return (
     <Sheet title={translate('webBoard.send.title')} onClose={onClose}>
       {result === null && (

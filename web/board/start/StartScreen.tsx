@@ -1,23 +1,22 @@
 import {useState, type ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
-import {AppMark} from 'components/AppMark';
-import {Card} from 'components/Card';
 import {CourtPicker, type CourtChoice} from 'components/CourtPicker';
 import {OptionCard} from 'components/OptionCard';
 import {Text} from 'components/Text';
 import {createDrill, createPlay} from 'domain/play/createPlay';
 import {translate} from 'i18n';
+import {useWindowSizeClass} from 'theme';
 import {useSaveDraft} from '../drafts/hooks';
 import {DraftList} from './DraftList';
+import {Intro} from './Intro';
 import {styles} from './styles';
-
-const APP_MARK_SIZE_DP = 32;
 
 interface StartScreenProps {
   onOpenDraft: (playId: string) => void;
 }
 
 export function StartScreen({onOpenDraft}: StartScreenProps): ReactElement {
+  const isExpanded = useWindowSizeClass() === 'expanded';
   const saveDraft = useSaveDraft();
   const [court, setCourt] = useState<CourtChoice>({
     sport: 'tennis',
@@ -36,46 +35,36 @@ export function StartScreen({onOpenDraft}: StartScreenProps): ReactElement {
   };
 
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <Card variant="panel" style={styles.intro}>
-        <View style={styles.brand}>
-          <AppMark size={APP_MARK_SIZE_DP} />
-          <Text variant="subheading" color="onDark">
-            {translate('common.appName')}
-          </Text>
+    <ScrollView
+      contentContainerStyle={[styles.content, isExpanded && styles.columns]}>
+      <Intro exampleSport={isExpanded ? court.sport : undefined} />
+      <View style={[styles.choices, isExpanded && styles.column]}>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="heading"
+          style={styles.sectionTitle}>
+          {translate('playbook.newPlay')}
+        </Text>
+        <CourtPicker value={court} onChange={setCourt} />
+        <View style={styles.grid}>
+          <OptionCard
+            icon="gesture-swipe"
+            label={translate('playbook.start.blank')}
+            description={translate('playbook.start.blankDescription')}
+            onPress={() => startDraft('play')}
+            style={styles.gridCell}
+          />
+          <OptionCard
+            icon="traffic-cone"
+            label={translate('common.drill')}
+            description={translate('playbook.start.drillDescription')}
+            onPress={() => startDraft('drill')}
+            style={styles.gridCell}
+          />
         </View>
-        <Text role="heading" variant="title" color="onDark">
-          {translate('webBoard.introTitle')}
-        </Text>
-        <Text color="onDarkSecondary">
-          {translate('webBoard.introMessage')}
-        </Text>
-      </Card>
-      <Text
-        role="heading"
-        aria-level={2}
-        variant="heading"
-        style={styles.sectionTitle}>
-        {translate('playbook.newPlay')}
-      </Text>
-      <CourtPicker value={court} onChange={setCourt} />
-      <View style={styles.grid}>
-        <OptionCard
-          icon="gesture-swipe"
-          label={translate('playbook.start.blank')}
-          description={translate('playbook.start.blankDescription')}
-          onPress={() => startDraft('play')}
-          style={styles.gridCell}
-        />
-        <OptionCard
-          icon="traffic-cone"
-          label={translate('common.drill')}
-          description={translate('playbook.start.drillDescription')}
-          onPress={() => startDraft('drill')}
-          style={styles.gridCell}
-        />
+        <DraftList onOpenDraft={onOpenDraft} />
       </View>
-      <DraftList onOpenDraft={onOpenDraft} />
     </ScrollView>
   );
 }

@@ -9,6 +9,17 @@ export const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.lg,
   },
+  columns: {
+    maxWidth: 1080,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.xxl,
+    marginVertical: 'auto',
+  },
+  column: {flex: 1},
+  choices: {gap: spacing.md},
+  introMessage: {maxWidth: 320},
+  example: {marginTop: spacing.md},
   intro: {gap: spacing.xs, padding: spacing.xl},
   brand: {
     flexDirection: 'row',
