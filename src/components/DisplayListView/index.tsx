@@ -15,12 +15,13 @@ interface DisplayListViewProps {
 /** Decorative: the view that contains it provides the accessible name. */
 export const DisplayListView = memo(
   ({shapes, width, height, x = 0, y = 0}: DisplayListViewProps) => {
+    // On a phone, Svg truncates a fractional size, which would scale the viewBox down.
+    const size = {width: Math.ceil(width), height: Math.ceil(height)};
     return (
       <Svg
         aria-hidden
-        width={width}
-        height={height}
-        viewBox={`${x} ${y} ${width} ${height}`}>
+        {...size}
+        viewBox={`${x} ${y} ${size.width} ${size.height}`}>
         <Shapes shapes={shapes} />
       </Svg>
     );
