@@ -10,7 +10,7 @@ export const BALL_RADIUS_DP = 7;
 export const HALO_RADIUS_DP = 17;
 export const PULSE_RADIUS_DP = 24;
 /** The size of the ball at a height of 1, relative to its size on the ground. */
-export const MAX_BALL_GROWTH = 1.9;
+const MAX_BALL_GROWTH = 1.9;
 
 /** Where a symbol is drawn, in dp; `scale` multiplies its nominal size. */
 export interface Pose extends Point {

@@ -17,7 +17,7 @@ const MAX_UNFADED_STEP_COUNT = 4;
 const RECENT_STEP_COUNT = 2;
 
 const RECENT_ALPHA = 0.38;
-const DISTANT_ALPHA = 0.2;
+const DISTANT_ALPHA = 0.3;
 const OLD_ALPHA = 0.12;
 
 /** Returns whether step `order` shows its handles. */

@@ -1,5 +1,6 @@
-import {getEquipment, getPlayers} from 'domain/play/records';
-import type {Path, Play} from 'domain/play/types';
+import {getEquipment, getPlayers, getShots} from 'domain/play/records';
+import {getSteps, type Step} from 'domain/play/steps';
+import type {Play, Shot} from 'domain/play/types';
 import {getPathColor, type CourtTheme} from './colors';
 import {drawCourt} from './court';
 import type {PathShape} from './displayList';
@@ -10,25 +11,22 @@ import {mergePaths} from './shapes';
 import {drawCrescent, drawLine, splitArrow} from './shotStroke';
 import {projectCurve, projectPoint, type Viewport} from './viewport';
 
-/** Later steps would turn a small picture into a tangle. */
-const MAX_STEP_COUNT = 6;
+/** Later shots would turn a small picture into a tangle. */
+const MAX_SHOT_COUNT = 6;
 
-function drawPathOutline(
+function drawShotOutline(
   play: Play,
-  path: Path,
+  shot: Shot,
   viewport: Viewport,
   scale: number,
 ): PathShape[] {
-  const style = {color: getPathColor(play, path), scale};
-  const curve = projectCurve(viewport, path);
-  if (path.kind === 'move') {
-    return [drawDashes(curve, style)];
-  }
-  const rebound = projectRebound(viewport, path);
+  const style = {color: getPathColor(play, shot), scale};
+  const curve = projectCurve(viewport, shot);
+  const rebound = projectRebound(viewport, shot);
   const {shaft, head} = splitArrow(rebound ?? curve, style);
   const flight = rebound ? curve : shaft;
   const ending = rebound ? [drawLine(shaft, style), head] : [head];
-  switch (path.shotType) {
+  switch (shot.shotType) {
     case 'slice':
       return [drawCrescent(flight, style), ...ending];
     case 'lob':
@@ -45,6 +43,25 @@ function drawPathOutline(
   }
 }
 
+function drawStepOutline(
+  play: Play,
+  {shot, moves}: Step,
+  viewport: Viewport,
+  scale: number,
+): PathShape[] {
+  // Footwork is the subject of its step, so it is as heavy as a shot.
+  const moveScale = shot ? scale : 1.7 * scale;
+  const dashes = moves.map(move =>
+    drawDashes(projectCurve(viewport, move), {
+      color: getPathColor(play, move),
+      scale: moveScale,
+    }),
+  );
+  return shot
+    ? [...dashes, ...drawShotOutline(play, shot, viewport, scale)]
+    : dashes;
+}
+
 /**
  * Draws the start of a play without text, in a number of paths that does not grow with the play.
  * The surround is left to the caller.
@@ -59,9 +76,9 @@ export function drawThumbnail(
   const equipment = getEquipment(play).flatMap(item =>
     EQUIPMENT_PAINTERS[item.kind](projectPoint(viewport, item), tokenScale),
   );
-  const paths = play.paths
-    .filter(path => path.order < MAX_STEP_COUNT)
-    .flatMap(path => drawPathOutline(play, path, viewport, scale));
+  const paths = getSteps(play)
+    .slice(0, getShots(play)[MAX_SHOT_COUNT]?.order)
+    .flatMap(step => drawStepOutline(play, step, viewport, scale));
   const players = getPlayers(play).map(player =>
     drawPlayerDisc(player, projectPoint(viewport, player), tokenScale),
   );

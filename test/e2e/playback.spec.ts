@@ -94,9 +94,12 @@ test('Next shot wraps from the end, and Previous shot goes back one', async ({
   await playback.expectPosition('ball', shots[0].end);
 });
 
-test('2× plays twice as fast', async ({page, playback}) => {
-  await playback.press('Speed 1×');
+test('switching to 2× during playback doubles the speed', async ({
+  page,
+  playback,
+}) => {
   await playback.press('Play');
+  await playback.press('Speed 1×');
   const startSeconds = await getPlayheadSeconds(page);
   await playback.advanceClock(1000);
   expect((await getPlayheadSeconds(page)) - startSeconds).toBeCloseTo(2, 0);

@@ -21,6 +21,8 @@ import {getStepName} from './stepText';
 import {useStyles} from './styles';
 
 const TAP_SLOP_DP = 5;
+/** The scrubber has no long press, so a slow tap is still a tap. */
+const MAX_TAP_DURATION_MS = 5000;
 
 interface ScrubberTrackProps {
   playback: Playback;
@@ -50,6 +52,7 @@ function useScrubGesture({playback, width}: ScrubberTrackProps) {
   });
   const tap = useTapGesture({
     maxDistance: TAP_SLOP_DP,
+    maxDuration: MAX_TAP_DURATION_MS,
     onActivate: ({x}) => {
       const {order} = getMomentAt(timeline, getTimeAtX(x));
       scheduleOnRN(pauseAt, {order, fraction: 1});

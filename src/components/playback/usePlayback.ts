@@ -26,12 +26,18 @@ type Transport =
 
 const STOPPED: Transport = {mode: 'stopped'};
 
+function createPauseAtStepEnd(order: number): Transport {
+  return {mode: 'paused', moment: {order, fraction: 1}};
+}
+
 export interface Playback extends Playhead {
   play: Play;
   timeMs: SharedValue<number>;
   speed: PlaybackSpeed;
   isLooping: boolean;
+  /** Plays from the playhead, or from the beginning if the play has ended. */
   start: () => void;
+  restart: () => void;
   /** Does nothing unless playing. */
   pause: () => void;
   stop: () => void;
@@ -63,12 +69,15 @@ export function usePlayback(
     transport.mode === 'paused' &&
     transport.moment.order > lastOrder
   ) {
-    setTransport({mode: 'paused', moment: {order: lastOrder, fraction: 1}});
+    setTransport(createPauseAtStepEnd(lastOrder));
   }
 
+  // The UI thread's notice can arrive after a command that has already halted playback.
   const handleEnd = useCallback(
     () =>
-      setTransport({mode: 'paused', moment: {order: lastOrder, fraction: 1}}),
+      setTransport(current =>
+        current.mode === 'playing' ? createPauseAtStepEnd(lastOrder) : current,
+      ),
     [lastOrder],
   );
   const {timeMs, isRunning} = useClock({
@@ -95,12 +104,14 @@ export function usePlayback(
       setTransport(nextTransport);
     };
     const pauseAt = (moment: Moment) => halt({mode: 'paused', moment});
+    const playFrom = (startMs: number) => {
+      timeMs.set(startMs);
+      setTransport({mode: 'playing'});
+    };
     return {
       pauseAt,
-      start: () => {
-        timeMs.set(getResumeTimeMs(timeline, timeMs.get()));
-        setTransport({mode: 'playing'});
-      },
+      start: () => playFrom(getResumeTimeMs(timeline, timeMs.get())),
+      restart: () => playFrom(0),
       pause: () => {
         if (isRunning.get()) {
           pauseAt(getMomentAt(timeline, timeMs.get()));

@@ -2,6 +2,7 @@ import {clamp} from '../geometry';
 import {findPath, getCues} from '../play/records';
 import type {Step} from '../play/steps';
 import type {Cue, Play} from '../play/types';
+import {getStepEndMs} from './stepEnd';
 
 /** A timed cue is fully visible from `startMs` to `endMs`, and then fades. */
 export interface CueWindow {
@@ -29,13 +30,11 @@ export function getCueWindow(
   // A pinned cue follows its path, which in footwork can be shorter than the step.
   const {durationMs} = findPath(play, pathId) ?? step;
   const startMs = step.startMs + timing.fraction * durationMs;
-  return {
-    startMs,
-    endMs: Math.max(
-      startMs + MIN_CUE_DURATION_MS,
-      nextStep.startMs + nextStep.durationMs,
-    ),
-  };
+  const endMs = Math.max(startMs + MIN_CUE_DURATION_MS, getStepEndMs(nextStep));
+  // The last frame holds, so a fade that could not finish before it never starts.
+  const playEndMs = getStepEndMs(steps[steps.length - 1]);
+  const canFade = endMs + CUE_FADE_DURATION_MS <= playEndMs;
+  return {startMs, endMs: canFade ? endMs : playEndMs};
 }
 
 /** A cue whose `window` is null is always visible. */

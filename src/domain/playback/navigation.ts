@@ -1,6 +1,7 @@
 import {findPath, getLastOrder} from '../play/records';
 import type {Play} from '../play/types';
-import {getStepEndMs, type Moment, type Timeline} from './timeline';
+import {getStepEndMs} from './stepEnd';
+import type {Moment, Timeline} from './timeline';
 
 /** Returns the first step end after `timeMs`; from the end of the play, that of step 1. */
 export function getNextShotMoment(timeline: Timeline, timeMs: number): Moment {

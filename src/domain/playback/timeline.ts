@@ -12,6 +12,7 @@ import {
   type Pulse,
 } from './ballFlight';
 import {getCueOpacity, getCueWindow, type CueWindow} from './cueWindow';
+import {getStepEndMs} from './stepEnd';
 
 /** A time in a play that survives edits to other steps. */
 export type Moment = CueTiming;
@@ -78,11 +79,6 @@ export function buildTimeline(play: Play): Timeline {
     window: getCueWindow(play, playSteps, cue),
   }));
   return {durationMs, steps, startPositions, cues};
-}
-
-export function getStepEndMs(step: Step): number {
-  'worklet';
-  return step.startMs + step.durationMs;
 }
 
 /** At a step boundary, returns the end of the step that just ended. */

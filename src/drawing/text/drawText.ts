@@ -3,7 +3,7 @@ import {FONT_FAMILIES, type TextShape} from '../displayList';
 import {measureText} from './measureText';
 import type {TextBlock} from './wrapText';
 
-export const LINE_HEIGHT_EMS = 1.22;
+const LINE_HEIGHT_EMS = 1.22;
 const CAP_HEIGHT_EMS = 0.705;
 
 export type TextStyle = Pick<TextShape, 'fill'> &

@@ -57,6 +57,14 @@ test('leaving the app pauses', async () => {
   expect(result.current.status).toBe('paused');
 });
 
+test('restart plays from the beginning', async () => {
+  const {result, run} = await renderPlayback();
+  await run(playback => playback.goToNextShot());
+  await run(playback => playback.restart());
+  expect(result.current.status).toBe('playing');
+  expect(result.current.timeMs.get()).toBe(0);
+});
+
 test('pausing a stopped play leaves it stopped', async () => {
   const {result, run} = await renderPlayback();
   await run(playback => playback.pause());

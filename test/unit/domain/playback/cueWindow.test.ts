@@ -48,6 +48,11 @@ test('a cue stays to the end of the next step when that is later', () => {
   expect(getOpacityAt(play, 4000 + CUE_FADE_DURATION_MS)).toBe(0);
 });
 
+test('a cue whose fade would outlast the play stays visible on the last frame', () => {
+  const play = buildPlay([1000, 1000, 600], {order: 0, fraction: 0.5});
+  expect(getOpacityAt(play, 2600)).toBe(1);
+});
+
 test('a cue without a moment is always visible', () => {
   const play = buildPlay([3000, 3000, 3000]);
   expect([0, 9000].map(timeMs => getOpacityAt(play, timeMs))).toEqual([1, 1]);

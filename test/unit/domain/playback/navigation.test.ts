@@ -3,7 +3,8 @@ import {
   getNextShotMoment,
   getPreviousShotMoment,
 } from 'domain/playback/navigation';
-import {buildTimeline, getStepEndMs} from 'domain/playback/timeline';
+import {getStepEndMs} from 'domain/playback/stepEnd';
+import {buildTimeline} from 'domain/playback/timeline';
 import {createRallyPlay, createSinglesPlay} from '../../../factories/plays';
 
 const play = createRallyPlay();

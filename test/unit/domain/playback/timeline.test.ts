@@ -3,11 +3,11 @@ import {findIncomingShot} from 'domain/play/ball';
 import {addMove} from 'domain/play/edits';
 import {getPlayers, getShots} from 'domain/play/records';
 import type {Play} from 'domain/play/types';
+import {getStepEndMs} from 'domain/playback/stepEnd';
 import {
   buildTimeline,
   getMomentAt,
   getPlayStateAt,
-  getStepEndMs,
   getTimeAtMoment,
 } from 'domain/playback/timeline';
 import {
