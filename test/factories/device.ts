@@ -92,7 +92,7 @@ export async function createDevice({
           () => undefined,
         ),
       ),
-    async exportText() {
+    exportText: async () => {
       await store.dispatch(exportBackup('Backup'));
       return fileStore.files.get(sharedFiles.at(-1)!.path)!;
     },

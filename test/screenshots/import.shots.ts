@@ -34,7 +34,7 @@ test('a file with every kind of record', async ({
       {...plays[2], title: 'Later', updatedAt: LATER},
       createRallyPlay(),
       createRallyPlay(),
-      {id: 'invalid'},
+      {...createRallyPlay(), sport: 'golf'},
     ],
     frames: [buildFrameRecord()],
   });
@@ -69,6 +69,11 @@ test('refused files', async ({page, launchApp, captureScreen}) => {
   await launchApp();
   const refusals = [
     ['unreadable', '{"app": "chalk', "This file couldn't be read"],
+    [
+      'invalid',
+      buildBackupText({plays: [{title: 'Lob'}]}),
+      "This file couldn't be read",
+    ],
     ['empty', buildBackupText({}), 'This backup is empty'],
     ['newer', buildBackupText({}, {formatVersion: 99}), 'Update Chalkpoint'],
   ];

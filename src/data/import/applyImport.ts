@@ -112,7 +112,8 @@ export function applyImport(
   onProgress: (fraction: number) => void,
 ): AppThunk<Promise<ImportResult>> {
   return async dispatch => {
-    const {source, bag, unreadableCount} = plan;
+    const {source, bag} = plan;
+    const unreadableCount = plan.invalidRecords.length;
     const plays = await dispatch(importPlays(plan, keepsBoth, onProgress));
     const frames = includesBag
       ? dispatch(importBag(bag))

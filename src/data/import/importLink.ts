@@ -1,5 +1,6 @@
 import type {AppThunk} from 'data/store';
 import {ImportError} from 'domain/backup/ImportError';
+import {InvalidRecord} from 'domain/backup/InvalidRecord';
 import {createImportedCopy} from 'domain/backup/mergePlay';
 import {assertSupportedVersion} from 'domain/backup/parseBackupFile';
 import {parsePlay} from 'domain/backup/parseRecords';
@@ -34,10 +35,11 @@ export function fetchLinkedPlay(
       });
     assertSupportedVersion(share.formatVersion);
     const play = parsePlay(share.playJson);
-    if (play === null) {
+    if (play instanceof InvalidRecord) {
       throw new ImportError(
         'unreadableLink',
         `playJson of share ${shareId} is invalid.`,
+        play,
       );
     }
     return {

@@ -8,6 +8,7 @@ import {
 import {normalizePlay} from '../play/normalizePlay';
 import {playSchema} from '../play/schema';
 import type {Play} from '../play/types';
+import {InvalidRecord} from './InvalidRecord';
 
 export interface VersionedRecord {
   id: string;
@@ -18,24 +19,34 @@ export interface VersionedRecord {
 function parseRecord<Output extends VersionedRecord>(
   schema: z.ZodType<Output>,
   value: unknown,
-): Output | null {
-  const {data} = schema.safeParse(value);
+): Output | InvalidRecord {
+  const {data, error} = schema.safeParse(value);
+  if (error) {
+    return new InvalidRecord(value, error.issues[0].path.join('.'));
+  }
   // The store keys plain objects by id, where `__proto__` or `constructor` cannot be a key.
-  return data === undefined || data.id in Object.prototype ? null : data;
+  return data.id in Object.prototype ? new InvalidRecord(value, 'id') : data;
 }
 
-/** Returns null for an invalid play, and otherwise the play with its invariants restored. */
-export function parsePlay(value: unknown): Play | null {
+/** A valid play is returned with its invariants restored. */
+export function parsePlay(value: unknown): Play | InvalidRecord {
   const play = parseRecord(playSchema, value);
-  return play && normalizePlay(play);
+  return play instanceof InvalidRecord ? play : normalizePlay(play);
 }
 
-export function parseFrame(value: unknown): Frame | null {
+export function parseFrame(value: unknown): Frame | InvalidRecord {
   return parseRecord(frameSchema, value);
 }
 
-export function parseStringing(value: unknown): Stringing | null {
-  return parseRecord(stringingSchema, value);
+/** A stringing is valid only when its frame is one of `frameIds`. */
+export function parseStringing(
+  value: unknown,
+  frameIds: Set<string>,
+): Stringing | InvalidRecord {
+  const stringing = parseRecord(stringingSchema, value);
+  return stringing instanceof InvalidRecord || frameIds.has(stringing.frameId)
+    ? stringing
+    : new InvalidRecord(value, 'frameId');
 }
 
 /** Returns the newest record of each id. On a tie the earlier element of `records` wins. */

@@ -9,6 +9,7 @@ import type {ImportChoices} from 'data/import/applyImport';
 import {countPlays, type ImportPlan} from 'data/import/planImport';
 import {translate} from 'i18n';
 import {spacing} from 'theme';
+import {formatInvalidRecord} from '../formatInvalidRecord';
 import {ImportDialog} from '../ImportDialog';
 
 const PREVIEW_ICONS = {
@@ -22,9 +23,14 @@ const PREVIEW_ICONS = {
 interface PreviewLineProps {
   kind: keyof typeof PREVIEW_ICONS;
   count: number;
+  detail?: string;
 }
 
-function PreviewLine({kind, count}: PreviewLineProps): ReactElement | null {
+function PreviewLine({
+  kind,
+  count,
+  detail,
+}: PreviewLineProps): ReactElement | null {
   if (count === 0) {
     return null;
   }
@@ -32,9 +38,16 @@ function PreviewLine({kind, count}: PreviewLineProps): ReactElement | null {
   return (
     <View style={styles.line}>
       <Icon name={PREVIEW_ICONS[kind]} color={color} />
-      <Text variant="bodyStrong" color={color} style={styles.lineText}>
-        {translate(`backup.import.preview.${kind}`, {count})}
-      </Text>
+      <View style={styles.lineTexts}>
+        <Text variant="bodyStrong" color={color}>
+          {translate(`backup.import.preview.${kind}`, {count})}
+        </Text>
+        {detail !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {detail}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }
@@ -46,7 +59,7 @@ interface ConfirmStepProps {
 }
 
 export function ConfirmStep({
-  plan: {plays, bag, isForeignBag, unreadableCount},
+  plan: {plays, bag, isForeignBag, invalidRecords},
   onConfirm,
   onClose,
 }: ConfirmStepProps): ReactElement {
@@ -71,7 +84,11 @@ export function ConfirmStep({
         />
         <PreviewLine kind="duplicate" count={countPlays(plays, 'duplicate')} />
         <PreviewLine kind="older" count={countPlays(plays, 'older')} />
-        <PreviewLine kind="unreadable" count={unreadableCount} />
+        <PreviewLine
+          kind="unreadable"
+          count={invalidRecords.length}
+          detail={formatInvalidRecord(invalidRecords[0])}
+        />
         {conflictCount > 0 && (
           <SwitchRow
             icon="content-copy"
@@ -118,5 +135,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  lineText: {flex: 1},
+  lineTexts: {flex: 1},
 });

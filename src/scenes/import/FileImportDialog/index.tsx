@@ -66,7 +66,7 @@ export function FileImportDialog({
     case 'failed':
       return (
         <ImportFailureDialog
-          failure={state.failure}
+          error={state.error}
           onRetry={state.retry}
           onClose={onClose}
         />

@@ -7,14 +7,17 @@ import {
 } from 'data/import/applyImport';
 import {planImport, type ImportPlan} from 'data/import/planImport';
 import type {BackupSource} from 'data/import/readBackupSource';
-import {getImportFailure, type ImportFailure} from 'domain/backup/ImportError';
+import {
+  convertToImportError,
+  type ImportError,
+} from 'domain/backup/ImportError';
 import {translate} from 'i18n';
 
 type FileImportState =
   | {step: 'reading' | 'importing'; fraction: number}
   | {step: 'confirming'; plan: ImportPlan}
   | {step: 'done'; result: ImportResult}
-  | {step: 'failed'; failure: ImportFailure; retry: () => void};
+  | {step: 'failed'; error: ImportError; retry: () => void};
 
 interface FileImportViewModel {
   state: FileImportState;
@@ -46,7 +49,7 @@ export function useFileImportViewModel(
     ).then(
       plan => setState({step: 'confirming', plan}),
       error =>
-        setState({step: 'failed', failure: getImportFailure(error), retry}),
+        setState({step: 'failed', error: convertToImportError(error), retry}),
     );
     return () => controller.abort();
   }, [dispatch, source, attemptCount]);
@@ -59,7 +62,7 @@ export function useFileImportViewModel(
     dispatch(applyImport(plan, choices, showProgress)).then(
       result => setState({step: 'done', result}),
       error =>
-        setState({step: 'failed', failure: getImportFailure(error), retry}),
+        setState({step: 'failed', error: convertToImportError(error), retry}),
     );
   }
 

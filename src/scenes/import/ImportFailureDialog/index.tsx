@@ -1,8 +1,11 @@
 import type {ReactElement} from 'react';
 import {Button} from 'components/Button';
 import type {IconName} from 'components/Icon';
-import type {ImportFailure} from 'domain/backup/ImportError';
+import {Notice} from 'components/Notice';
+import type {ImportError, ImportFailure} from 'domain/backup/ImportError';
 import {translate} from 'i18n';
+import {useIsOnline} from 'services/useIsOnline';
+import {formatInvalidRecord} from '../formatInvalidRecord';
 import {ImportDialog} from '../ImportDialog';
 
 type Failure = ImportFailure | 'offline';
@@ -29,16 +32,20 @@ const RETRYABLE_FAILURES: Failure[] = [
 ];
 
 interface ImportFailureDialogProps {
-  failure: Failure;
+  error: ImportError;
   onRetry: () => void;
   onClose: () => void;
 }
 
 export function ImportFailureDialog({
-  failure,
+  error: {reason, invalidRecord},
   onRetry,
   onClose,
 }: ImportFailureDialogProps): ReactElement {
+  const isOnline = useIsOnline();
+  const failure =
+    reason === 'linkUnreachable' && !isOnline ? 'offline' : reason;
+  const cause = formatInvalidRecord(invalidRecord);
   return (
     <ImportDialog
       icon={FAILURE_ICONS[failure]}
@@ -46,6 +53,7 @@ export function ImportFailureDialog({
       title={translate(`backup.import.failures.${failure}.title`)}
       message={translate(`backup.import.failures.${failure}.message`)}
       onClose={onClose}>
+      {cause !== undefined && <Notice message={cause} />}
       {RETRYABLE_FAILURES.includes(failure) && (
         <Button label={translate('common.retry')} onPress={onRetry} />
       )}

@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import {Button} from 'components/Button';
 import {Notice} from 'components/Notice';
 import {translate} from 'i18n';
-import {useIsOnline} from 'services/useIsOnline';
 import {ImportDialog} from '../ImportDialog';
 import {ImportFailureDialog} from '../ImportFailureDialog';
 import {ImportProgress} from '../ImportProgress';
@@ -18,7 +17,6 @@ export function LinkImportDialog({
   shareId,
   onClose,
 }: LinkImportDialogProps): ReactElement {
-  const isOnline = useIsOnline();
   const {state, startImport, retry} = useLinkImportViewModel(shareId, onClose);
   const cancelButton = (
     <Button
@@ -65,11 +63,7 @@ export function LinkImportDialog({
     case 'failed':
       return (
         <ImportFailureDialog
-          failure={
-            state.failure === 'linkUnreachable' && !isOnline
-              ? 'offline'
-              : state.failure
-          }
+          error={state.error}
           onRetry={retry}
           onClose={onClose}
         />

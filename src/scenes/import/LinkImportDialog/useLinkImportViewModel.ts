@@ -7,14 +7,17 @@ import {
   importLinkedPlay,
   type LinkedPlay,
 } from 'data/import/importLink';
-import {getImportFailure, type ImportFailure} from 'domain/backup/ImportError';
+import {
+  convertToImportError,
+  type ImportError,
+} from 'domain/backup/ImportError';
 import {translate} from 'i18n';
 import {useShowBoard} from 'scenes/navigation/useShowBoard';
 
 type LinkImportState =
   | {step: 'loading'}
   | {step: 'confirming' | 'importing'; link: LinkedPlay; isCopy: boolean}
-  | {step: 'failed'; failure: ImportFailure};
+  | {step: 'failed'; error: ImportError};
 
 interface LinkImportViewModel {
   state: LinkImportState;
@@ -41,7 +44,7 @@ export function useLinkImportViewModel(
     [onClose, showBoard],
   );
   const showFailure = (error: unknown): void =>
-    setState({step: 'failed', failure: getImportFailure(error)});
+    setState({step: 'failed', error: convertToImportError(error)});
 
   useEffect(() => {
     if (!isLoading) {

@@ -118,6 +118,15 @@ test('invalid records are counted, and the rest import', async () => {
   expect(device.getStoredFrames()).toEqual([record]);
 });
 
+test('an invalid record is named, with its field', async () => {
+  const device = await createDevice();
+  const paths = [{...LOCAL_PLAY.paths[0], kind: 'Shot'}];
+  const text = buildBackupText({plays: [{...LOCAL_PLAY, paths}]});
+  await expect(device.planSource(text)).rejects.toMatchObject({
+    invalidRecord: {label: 'Serve +1 wide', fieldPath: 'paths.0.kind'},
+  });
+});
+
 test.each(['__proto__', 'constructor', 'toString'])(
   'a record with the id %s is counted as unreadable',
   async id => {
