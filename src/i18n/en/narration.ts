@@ -20,7 +20,7 @@ export const narration = {
     paused: 'The play is paused. Keep talking.',
     noPauseLeft: 'The play needs the rest of the 60 seconds.',
     ended: 'The play has ended. Keep talking, or finish.',
-    review: 'Listen back, then accept it to make your video.',
+    review: 'Listen back, then accept it.',
   },
   openSettings: 'Open Settings',
   problems: {

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {Button} from 'components/Button';
 import {Notice} from 'components/Notice';
 import {translate} from 'i18n';
 import {useServices} from 'services/ServicesContext';
@@ -20,15 +21,7 @@ export function ProblemNotice({
   const message = translate(`narration.problems.${problem}`);
   if (problem === 'microphoneDenied') {
     return (
-      <Notice
-        tone="danger"
-        icon="microphone-off"
-        message={message}
-        action={{
-          label: translate('narration.openSettings'),
-          onPress: () => void systemLinks.openSettings(),
-        }}
-      />
+      <><Notice tone="danger" icon="microphone-off" message={message} /><Button variant="secondary" size="small" icon="cog-outline" label={translate('narration.openSettings')} onPress={() => void systemLinks.openSettings()} /></>
     );
   }
   const tone = INFORMATIONAL_PROBLEMS.includes(problem) ? 'info' : 'danger';

@@ -1,10 +1,9 @@
 import type {ReactElement} from 'react';
 import {ActivityIndicator} from 'react-native';
-import {Icon} from 'components/Icon';
 import {OptionCard} from 'components/OptionCard';
 import {translate} from 'i18n';
 import {useTheme} from 'theme';
-import {FailureCard, PendingCard} from '../StatusCard';
+import {FailureCard, PendingCard, UnavailableCard} from '../StatusCard';
 import type {SharePlayViewModel} from '../useSharePlayViewModel';
 
 export function LinkOption({
@@ -23,7 +22,12 @@ export function LinkOption({
       />
     );
   }
-  if (state.status === 'failed' && isOnline) {
+  if (!isOnline) {
+    return (
+      <UnavailableCard icon="wifi-off" title={translate('share.link.label')} message={translate('share.link.offline')} />
+    );
+  }
+  if (state.status === 'failed') {
     return (
       <FailureCard
         icon="link-variant-off"
@@ -37,11 +41,7 @@ export function LinkOption({
     <OptionCard
       icon="link-variant"
       label={translate('share.link.label')}
-      description={translate(
-        isOnline ? 'share.link.description' : 'share.link.offline',
-      )}
-      trailing={isOnline ? undefined : <Icon name="wifi-off" />}
-      disabled={isBusy || !isOnline}
+      description={translate('share.link.description')} disabled={isBusy}
       onPress={createLink}
     />
   );

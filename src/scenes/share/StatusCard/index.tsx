@@ -1,11 +1,11 @@
 import {useEffect, type ReactElement, type ReactNode} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {AccessibilityInfo, View} from 'react-native';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {Icon, type IconName} from 'components/Icon';
 import {Text} from 'components/Text';
 import {translate} from 'i18n';
-import {createStylesHook, radii, spacing, TOUCH_TARGET_DP} from 'theme';
+import {useStyles} from './styles';
 
 interface PendingCardProps {
   /** Drawn on the accent colour. */
@@ -40,11 +40,10 @@ export function PendingCard({
   );
 }
 
-interface FailureCardProps {
+interface MessageCardProps {
   icon: IconName;
   title: string;
   message: string;
-  onRetry: () => void;
 }
 
 /** Replaces an option that failed. */
@@ -53,12 +52,11 @@ export function FailureCard({
   title,
   message,
   onRetry,
-}: FailureCardProps): ReactElement {
+}: MessageCardProps & {onRetry: () => void}): ReactElement {
   const styles = useStyles();
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(`${title}. ${message}`),
-    [title, message],
-  );
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
+  }, [title, message]);
   return (
     <Card role="alert" style={[styles.row, styles.failure]}>
       <View style={[styles.circle, styles.failureCircle]}>
@@ -80,26 +78,32 @@ export function FailureCard({
   );
 }
 
-const useStyles = createStylesHook(({colors}) =>
-  StyleSheet.create({
-    row: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.md,
-      paddingHorizontal: spacing.md,
-      paddingVertical: 10,
-    },
-    circle: {
-      width: TOUCH_TARGET_DP,
-      height: TOUCH_TARGET_DP,
-      borderRadius: radii.pill,
-      alignItems: 'center',
-      justifyContent: 'center',
-    },
-    texts: {flex: 1},
-    pendingCircle: {backgroundColor: colors.accent},
-    pendingTexts: {gap: 6},
-    failure: {borderColor: colors.danger},
-    failureCircle: {backgroundColor: colors.dangerTint},
-  }),
-);
+/** A disabled option that is not dimmed, because `message` has to stay readable. */
+export function UnavailableCard({
+  icon,
+  title,
+  message,
+}: MessageCardProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Card
+      accessible
+      role="button"
+      aria-disabled
+      aria-label={title}
+      accessibilityHint={message}
+      style={[styles.row, styles.unavailable]}>
+      <View style={styles.circle}>
+        <Icon name={icon} color="textSecondary" />
+      </View>
+      <View style={styles.texts}>
+        <Text variant="subheading" color="textSecondary">
+          {title}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {message}
+        </Text>
+      </View>
+    </Card>
+  );
+}
