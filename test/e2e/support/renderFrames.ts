@@ -13,7 +13,11 @@ export async function* renderFrames(
   {format, content, schedule}: ExportRequest,
 ) {
   const options = getEncodingOptions(format, content.play.sport);
-  await injectModule(page, 'dev/standIns/encoders/frameRenderer.ts', 'frameRenderer');
+  await injectModule(
+    page,
+    'dev/standIns/encoders/frameRenderer.ts',
+    'frameRenderer',
+  );
   const renderer = await page.evaluateHandle(
     size => frameRenderer.createFrameRenderer(size),
     options,

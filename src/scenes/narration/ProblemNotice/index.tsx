@@ -21,7 +21,16 @@ export function ProblemNotice({
   const message = translate(`narration.problems.${problem}`);
   if (problem === 'microphoneDenied') {
     return (
-      <><Notice tone="danger" icon="microphone-off" message={message} /><Button variant="secondary" size="small" icon="cog-outline" label={translate('narration.openSettings')} onPress={() => void systemLinks.openSettings()} /></>
+      <>
+        <Notice tone="danger" icon="microphone-off" message={message} />
+        <Button
+          variant="secondary"
+          size="small"
+          icon="cog-outline"
+          label={translate('narration.openSettings')}
+          onPress={() => void systemLinks.openSettings()}
+        />
+      </>
     );
   }
   const tone = INFORMATIONAL_PROBLEMS.includes(problem) ? 'info' : 'danger';

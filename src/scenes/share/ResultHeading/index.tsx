@@ -14,7 +14,9 @@ export function ResultHeading({
   details,
 }: ResultHeadingProps): ReactElement {
   const styles = useStyles();
-  useEffect(() => {AccessibilityInfo.announceForAccessibility(title);}, [title]);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
   return (
     <View style={styles.row}>
       <View style={styles.checkCircle}>

@@ -24,7 +24,11 @@ export function LinkOption({
   }
   if (!isOnline) {
     return (
-      <UnavailableCard icon="wifi-off" title={translate('share.link.label')} message={translate('share.link.offline')} />
+      <UnavailableCard
+        icon="wifi-off"
+        title={translate('share.link.label')}
+        message={translate('share.link.offline')}
+      />
     );
   }
   if (state.status === 'failed') {
@@ -41,7 +45,8 @@ export function LinkOption({
     <OptionCard
       icon="link-variant"
       label={translate('share.link.label')}
-      description={translate('share.link.description')} disabled={isBusy}
+      description={translate('share.link.description')}
+      disabled={isBusy}
       onPress={createLink}
     />
   );

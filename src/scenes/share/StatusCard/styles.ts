@@ -22,6 +22,10 @@ export const useStyles = createStylesHook(({colors}) =>
     pendingTexts: {gap: 6},
     failure: {borderColor: colors.danger},
     failureCircle: {backgroundColor: colors.dangerTint},
-    unavailable: {backgroundColor: colors.transparent, borderStyle: 'dashed', borderColor: colors.textSecondary},
+    unavailable: {
+      backgroundColor: colors.transparent,
+      borderStyle: 'dashed',
+      borderColor: colors.textSecondary,
+    },
   }),
 );
