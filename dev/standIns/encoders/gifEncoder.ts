@@ -1,3 +1,4 @@
+/// <reference types="./gifenc" />
 import {GIFEncoder, nearestColorIndex, type Palette} from 'gifenc';
 import type {ExportOptions} from 'services/MediaExporter';
 import type {FrameEncoder} from './FrameEncoder';

@@ -52,7 +52,10 @@ function SheetContent({
           onChange={viewModel.setSpeed}
         />
       )}
-      <ShareOptions viewModel={viewModel} />
+      <ShareOptions
+        viewModel={viewModel}
+        isNarrationFirst={initialExport === 'narration'}
+      />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import path from 'node:path';
+import type {Rolldown} from 'vite';
 import {PROJECT_ROOT} from './browserConfig';
 
 /** Bundles the module at `modulePath` and gives `page` its exports as the global `globalName`. */
@@ -21,6 +22,6 @@ export async function injectModule(
         formats: ['iife'],
       },
     },
-  })) as {output: [{code: string}]}[];
+  })) as Rolldown.RolldownOutput[];
   await page.addScriptTag({content: output[0].code});
 }

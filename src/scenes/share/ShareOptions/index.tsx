@@ -4,17 +4,24 @@ import {ExportOption} from './ExportOption';
 import {LinkOption} from './LinkOption';
 import {NarrationOption} from './NarrationOption';
 
+interface ShareOptionsProps {
+  viewModel: SharePlayViewModel;
+  /** Keeps an export that started by itself in view on a small screen. */
+  isNarrationFirst: boolean;
+}
+
 export function ShareOptions({
   viewModel,
-}: {
-  viewModel: SharePlayViewModel;
-}): ReactElement {
+  isNarrationFirst,
+}: ShareOptionsProps): ReactElement {
+  const narrationOption = <NarrationOption viewModel={viewModel} />;
   return (
     <>
+      {isNarrationFirst && narrationOption}
       <ExportOption kind="gif" viewModel={viewModel} />
       <ExportOption kind="video" viewModel={viewModel} />
       <LinkOption viewModel={viewModel} />
-      <NarrationOption viewModel={viewModel} />
+      {!isNarrationFirst && narrationOption}
     </>
   );
 }
