@@ -1,5 +1,6 @@
 import {createRoot} from 'react-dom/client';
 import {App} from '../src/App';
+import {preventFlings} from '../web/shared/preventFlings';
 import {createStandInServices} from './createStandInServices';
 
 const query = new URLSearchParams(location.search);
@@ -10,6 +11,7 @@ if (query.has('sample') || query.has('pro') || query.has('theme')) {
   await seedStorage(query);
 }
 
+preventFlings();
 createRoot(document.getElementById('root')!).render(
   <App services={services} />,
 );

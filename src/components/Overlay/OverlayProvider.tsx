@@ -8,6 +8,7 @@ import {
   type ReactNode,
 } from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
+import {useShowToast} from 'components/Toast';
 import {OverlayLayer} from './OverlayLayer';
 
 /** Mounts the element that `render` returns above the app, until it calls `close`. */
@@ -42,26 +43,32 @@ export function OverlayProvider({
 }): ReactElement {
   const [overlays, setOverlays] = useState<Overlay[]>([]);
   const nextId = useRef(0);
+  const showToast = useShowToast();
 
-  const openOverlay = useCallback<OpenOverlay>(render => {
-    const id = nextId.current++;
-    const close = (): void => {
+  const openOverlay = useCallback<OpenOverlay>(
+    render => {
+      const id = nextId.current++;
+      const close = (): void => {
+        Keyboard.dismiss();
+        setOverlays(stack =>
+          stack.map(overlay =>
+            overlay.id === id ? {...overlay, isClosing: true} : overlay,
+          ),
+        );
+      };
+      const remove = (): void =>
+        setOverlays(stack => stack.filter(overlay => overlay.id !== id));
+      const element = render(close);
+      // An earlier toast would cover the overlay's controls.
+      showToast(null);
       Keyboard.dismiss();
-      setOverlays(stack =>
-        stack.map(overlay =>
-          overlay.id === id ? {...overlay, isClosing: true} : overlay,
-        ),
-      );
-    };
-    const remove = (): void =>
-      setOverlays(stack => stack.filter(overlay => overlay.id !== id));
-    const element = render(close);
-    Keyboard.dismiss();
-    setOverlays(stack => [
-      ...stack,
-      {id, element, isClosing: false, close, remove},
-    ]);
-  }, []);
+      setOverlays(stack => [
+        ...stack,
+        {id, element, isClosing: false, close, remove},
+      ]);
+    },
+    [showToast],
+  );
 
   const topOverlay = overlays.filter(overlay => !overlay.isClosing).at(-1);
   return (

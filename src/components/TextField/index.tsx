@@ -78,7 +78,11 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, props.multiline && styles.multilineInput]}
+          style={[
+            styles.input,
+            props.multiline && styles.multilineInput,
+            !props.value && styles.emptyInput,
+          ]}
         />
         <Text
           aria-hidden

@@ -39,6 +39,8 @@ export const useFieldStyles = createStylesHook(({colors}) =>
       outlineWidth: 0,
       outlineStyle: 'solid',
     },
+    // A placeholder in the value's heavy face would look like a value.
+    emptyInput: {fontFamily: typography.body.fontFamily},
     multilineInput: {minHeight: 96, textAlignVertical: 'top'},
     error: {marginTop: spacing.xs, marginHorizontal: spacing.xs},
   }),

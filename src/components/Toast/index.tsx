@@ -29,10 +29,12 @@ interface Toast {
   action?: {label: string; onPress: () => void};
 }
 
-const ShowToastContext = createContext<((toast: Toast) => void) | null>(null);
+type ShowToast = (toast: Toast | null) => void;
 
-/** Returns a function that shows a toast, replacing the current one. */
-export function useShowToast(): (toast: Toast) => void {
+const ShowToastContext = createContext<ShowToast | null>(null);
+
+/** Returns a function that shows a toast, replacing the current one; null only removes it. */
+export function useShowToast(): ShowToast {
   const showToast = useContext(ShowToastContext);
   if (showToast === null) {
     throw new Error('useShowToast requires a ToastProvider.');

@@ -1,9 +1,5 @@
 import type {CDPSession, Locator, Page} from '@playwright/test';
-import {setTimeout} from 'node:timers/promises';
 import {interpolatePoint, type Point} from 'domain/geometry';
-
-/** Chromium treats a release sooner than this after a move as a fling, which swallows the next tap. */
-const FLING_TIMEOUT_MS = 120;
 
 /** Sends real touch events, in page coordinates. */
 export class TouchDriver {
@@ -65,7 +61,6 @@ export class TouchDriver {
   async drag(points: Point[], eventsPerSegment?: number) {
     await this.press(points[0]);
     await this.moveAlong(points, eventsPerSegment);
-    await setTimeout(FLING_TIMEOUT_MS);
     await this.release();
   }
 
