@@ -96,11 +96,7 @@ export function layOutCues(play: Play, viewport: Viewport): CueLayout[] {
         ? OBSTACLE_WEIGHTS.concurrentLabel
         : OBSTACLE_WEIGHTS.label,
     }));
-    // Heavy obstacles go first, so that a bad candidate is rejected early.
-    const box = findBestBox(dot, size, bounds, [
-      ...labelObstacles,
-      ...fixedObstacles,
-    ]);
+    const box = findBestBox(dot, size, bounds, labelObstacles, fixedObstacles);
     labels.unshift({rect: inflateRect(box, LABEL_SPACING_DP), window});
     return {cueId: cue.id, dot, box, ...block};
   });

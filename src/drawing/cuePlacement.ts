@@ -1,6 +1,11 @@
-import {clamp, type Point} from 'domain/geometry';
+import {clamp, interpolatePoint, type Point} from 'domain/geometry';
 import type {Obstacle} from './cueObstacles';
-import type {Rect, Size} from './viewport';
+import {
+  getNearestPointInRect,
+  getSquareAround,
+  type Rect,
+  type Size,
+} from './viewport';
 
 /** The distances from the dot at which a label is tried. */
 const LEADER_LENGTHS_DP = [14, 28, 46, 70, 104, 150];
@@ -9,7 +14,9 @@ const LEADER_ANGLES = [
   -30, -150, 30, 150, 0, 180, -90, 90, -60, -120, 60, 120,
 ].map(degrees => (degrees * Math.PI) / 180);
 /** In the unit of obstacle costs: weighted square dp. */
-const COST_PER_LEADER_DP = 2;
+const COST_PER_LEADER_DP = 4;
+/** Less than all but the slightest overlap of two labels, which is the worse fault. */
+const CROSSING_COST = 600;
 
 /** Stops adding once the sum reaches `maxCost`. */
 function getCoverageCost(
@@ -30,6 +37,19 @@ function getCoverageCost(
     }
   }
   return cost;
+}
+
+/** A leader that crosses another label seems to belong to it. */
+function getCrossingCost(dot: Point, box: Rect, labels: Obstacle[]): number {
+  const leaderEnd = getNearestPointInRect(box, dot);
+  const isCrossing = [0.25, 0.5, 0.75].some(fraction => {
+    const sample = getSquareAround(
+      interpolatePoint(dot, leaderEnd, fraction),
+      1,
+    );
+    return getCoverageCost(sample, labels, 1) > 0;
+  });
+  return isCrossing ? CROSSING_COST : 0;
 }
 
 function getCandidateBox(
@@ -59,8 +79,11 @@ export function findBestBox(
   dot: Point,
   size: Size,
   bounds: Rect,
-  obstacles: Obstacle[],
+  labels: Obstacle[],
+  fixedObstacles: Obstacle[],
 ): Rect {
+  // Heavy obstacles go first, so that a bad candidate is rejected early.
+  const obstacles = [...labels, ...fixedObstacles];
   let best = {box: {...dot, ...size}, cost: Infinity};
   for (const leaderLength of LEADER_LENGTHS_DP) {
     const leaderCost = leaderLength * COST_PER_LEADER_DP;
@@ -69,8 +92,9 @@ export function findBestBox(
         return best.box;
       }
       const box = getCandidateBox(dot, size, bounds, leaderLength, angle);
+      const baseCost = leaderCost + getCrossingCost(dot, box, labels);
       const cost =
-        leaderCost + getCoverageCost(box, obstacles, best.cost - leaderCost);
+        baseCost + getCoverageCost(box, obstacles, best.cost - baseCost);
       // The margin keeps rounding errors from deciding between equal boxes after a pan.
       if (cost < best.cost - 0.01) {
         best = {box, cost};

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {interpolatePoint} from 'domain/geometry';
 import {addCue} from 'domain/play/edits';
 import {MAX_CUE_LENGTH} from 'domain/play/limits';
 import {getPlayers} from 'domain/play/records';
@@ -6,7 +7,12 @@ import type {Play} from 'domain/play/types';
 import {layOutCues} from 'drawing/cueLayout';
 import {getPathHandles, HANDLE_RADIUS_DP} from 'drawing/handles';
 import {TOKEN_RADII_DP} from 'drawing/pieces';
-import {fitViewport, getSquareAround, projectPoint} from 'drawing/viewport';
+import {
+  fitViewport,
+  getNearestPointInRect,
+  getSquareAround,
+  projectPoint,
+} from 'drawing/viewport';
 import {
   createEmptyPlay,
   createLargestPlay,
@@ -128,6 +134,21 @@ test('where 30 labels cannot all fit, those of consecutive cues still keep clear
   expect(
     boxes.slice(1).filter((box, index) => isOverlapping(box, boxes[index])),
   ).toEqual([]);
+});
+
+test("on a small court, a leader does not cross another cue's label", () => {
+  for (let height = 300; height <= 440; height += 10) {
+    const viewport = fitViewport({width: 320, height});
+    const [first, {dot, box}] = layOutCues(createRallyPlay(), viewport);
+    const leaderMidpoint = interpolatePoint(
+      dot,
+      getNearestPointInRect(box, dot),
+      0.5,
+    );
+    expect(isOverlapping(getSquareAround(leaderMidpoint, 1), first.box)).toBe(
+      false,
+    );
+  }
 });
 
 test('panning moves every label with the court', () => {
