@@ -32,6 +32,15 @@ test('a new play has the chosen sport and format', async ({page}) => {
   });
 });
 
+test('a tap right after a quick drag is not lost', async ({page, board}) => {
+  await openWebCopy(page, createRallyPlay());
+  await board.dragBall({x: 0.7, y: 0.8});
+
+  await getButton(page, 'Undo').tap();
+
+  expect(getShots(await sendPlay(page))).toHaveLength(3);
+});
+
 test('a draft survives a reload', async ({page, board}) => {
   await startWebDraft(page);
   await board.drawRally();

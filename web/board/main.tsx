@@ -8,8 +8,11 @@ import {Provider} from 'react-redux';
 import {ErrorBoundary} from 'components/ErrorBoundary';
 import {UiProviders} from 'components/UiProviders';
 import {lightTheme} from 'theme';
+import {preventFlings} from '../shared/preventFlings';
 import {createDraftStore} from './drafts/createDraftStore';
 import {WebBoard} from './WebBoard';
+
+preventFlings();
 
 createRoot(document.getElementById('root')!).render(
   <GestureHandlerRootView>

@@ -18,7 +18,7 @@ export const styles = StyleSheet.create({
   },
   column: {flex: 1},
   choices: {gap: spacing.md},
-  introMessage: {maxWidth: 320},
+  introMessage: {maxWidth: 280},
   example: {marginTop: spacing.md},
   intro: {gap: spacing.xs, padding: spacing.xl},
   brand: {
