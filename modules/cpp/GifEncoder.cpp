@@ -155,10 +155,8 @@ void GifEncoder::writeImage(const Region& region, int delayCentiseconds) {
     const uint8_t* nextRow = &nextIndices_[y * widthPx_];
     uint8_t* shownRow = &shownIndices_[y * widthPx_];
     for (int x = region.left; x < region.right; x++) {
-      // An unchanged pixel decodes the same as transparent or as its colour.
-      const uint8_t index = nextRow[x];
-      lzwEncoder_.appendPixel(index == shownRow[x] ? transparentIndex_ : index, index);
-      shownRow[x] = index;
+      lzwEncoder_.appendPixel(nextRow[x] == shownRow[x] ? transparentIndex_ : nextRow[x]);
+      shownRow[x] = nextRow[x];
     }
   }
   lzwEncoder_.endImage();

@@ -16,24 +16,16 @@ class LzwEncoder {
 
   void beginImage();
 
-  /**
-   * Appends one pixel that may be stored as either index. `alternativeIndex`
-   * is used when only it extends the current dictionary string.
-   */
-  void appendPixel(uint8_t preferredIndex, uint8_t alternativeIndex) {
+  void appendPixel(uint8_t index) {
     if (currentCode_ == kNoCode) {
-      currentCode_ = preferredIndex;
+      currentCode_ = index;
       return;
     }
-    uint32_t& preferredSlot = findSlot(preferredIndex);
-    uint32_t entry = preferredSlot;
-    if (entry == kEmptySlot && alternativeIndex != preferredIndex) {
-      entry = findSlot(alternativeIndex);
-    }
-    if (entry == kEmptySlot) {
-      startString(preferredIndex, preferredSlot);
+    uint32_t& slot = findSlot(index);
+    if (slot == kEmptySlot) {
+      startString(index, slot);
     } else {
-      currentCode_ = entry & kMaxCode;
+      currentCode_ = slot & kMaxCode;
     }
   }
 

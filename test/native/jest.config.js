@@ -5,10 +5,10 @@ module.exports = {
   displayName: 'native',
   rootDir: '../..',
   testMatch: ['<rootDir>/test/native/*.test.ts'],
-  // plist and pngjs are published only as ES modules.
+  // These packages are published only as ES modules.
   moduleNameMapper: {'^plist$': '<rootDir>/node_modules/plist/dist/index.js'},
   transformIgnorePatterns: [
-    'node_modules/(?!(fast-check|pure-rand|plist|pngjs)/)',
+    'node_modules/(?!(fast-check|nanoid|plist|pngjs|pure-rand)/)',
   ],
   // These tests run compilers and bundlers.
   testTimeout: 600000,
