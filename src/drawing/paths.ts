@@ -23,7 +23,7 @@ import {
 export const BOUNCE_MARK_RADIUS_DP = 8;
 
 /** The arrowhead stops this far from the end of a shot, so that the ball does not cover it. */
-const ARROW_GAP_DP = 8;
+export const ARROW_GAP_DP = 8;
 const HIGHLIGHT_WIDTH_DP = 16;
 
 /** Returns the straight line from the wall to the ball's resting point, in dp, or null. */
@@ -36,7 +36,7 @@ export function projectRebound(viewport: Viewport, shot: Shot): Curve | null {
   return {start, control: interpolatePoint(start, end, 0.5), end};
 }
 
-function drawBounceMark(
+export function drawBounceMark(
   center: Point,
   {color, scale}: StrokeStyle,
 ): PathShape[] {
