@@ -1,3 +1,4 @@
+import type {Page} from '@playwright/test';
 import type {Point} from 'domain/geometry';
 import type {Play} from 'domain/play/types';
 import {BoardDriver} from './boardDriver';
@@ -6,11 +7,23 @@ import {readStoredPlays} from './storage';
 
 export {expect};
 
+/** Waits until the only saved play satisfies `isExpected`, and returns it. */
+export async function waitForStoredPlay(
+  page: Page,
+  isExpected: (play: Play) => boolean,
+): Promise<Play> {
+  let plays: Play[] = [];
+  await expect(async () => {
+    plays = await readStoredPlays(page);
+    expect(plays.some(isExpected), JSON.stringify(plays)).toBe(true);
+  }).toPass({timeout: 15_000, intervals: [100]});
+  return plays[0];
+}
+
 interface BoardFixtures {
   board: BoardDriver;
   /** Launches the app with one play and opens it. */
   openBoard: (play: Play) => Promise<void>;
-  /** Waits until the only saved play satisfies `isExpected`, and returns it. */
   waitForPlay: (isExpected: (play: Play) => boolean) => Promise<Play>;
 }
 
@@ -22,14 +35,7 @@ export const test = base.extend<BoardFixtures>({
       await openPlay(page, play.title);
     }),
   waitForPlay: ({page}, provide) =>
-    provide(async isExpected => {
-      let plays: Play[] = [];
-      await expect(async () => {
-        plays = await readStoredPlays(page);
-        expect(plays.some(isExpected), JSON.stringify(plays)).toBe(true);
-      }).toPass({timeout: 15_000, intervals: [100]});
-      return plays[0];
-    }),
+    provide(isExpected => waitForStoredPlay(page, isExpected)),
 });
 
 /** Compares surface coordinates to within 0.005, about 3 dp on a phone. */

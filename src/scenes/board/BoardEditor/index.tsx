@@ -1,4 +1,4 @@
-import {useState, type ReactElement, type ReactNode} from 'react';
+import {type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {PlaybackBar} from 'components/PlaybackBar';
@@ -12,13 +12,19 @@ import type {PlayMenuAction} from '../PlayMenu';
 import type {PlayHistory} from '../usePlayHistory';
 import {BoardHeader} from './BoardHeader';
 import {Stage} from './Stage';
-import {useStyles} from './styles';
+import {SIDE_COLUMN_WIDTH_DP, useStyles} from './styles';
 import {useBoardEditorViewModel} from './useBoardEditorViewModel';
 import {useHints, type HintStore} from './useHints';
+import {useLayoutSize} from './useLayoutSize';
 import {usePlayActions} from './usePlayActions';
 
 /** In a narrower header, a fourth button would leave no room for the title. */
 const MIN_HEADER_PLAY_WIDTH_DP = 360;
+
+/** A phone on its side, where a header above and a bar below would leave no court. */
+function isShortAndWide({width, height}: Size): boolean {
+  return height < 440 && width >= SIDE_COLUMN_WIDTH_DP + 250;
+}
 
 interface BoardEditorProps {
   history: PlayHistory;
@@ -48,7 +54,8 @@ export function BoardEditor({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isCompact = useWindowSizeClass() === 'compact';
-  const [stageSize, setStageSize] = useState<Size | null>(null);
+  const [editorSize, handleEditorLayout] = useLayoutSize();
+  const [stageSize, handleStageLayout] = useLayoutSize();
   const {findHint, completeHint} = useHints(history.play, hints);
   const {mirrorAction, openMenu} = usePlayActions(history, menuActions);
   const viewModel = useBoardEditorViewModel({
@@ -59,51 +66,60 @@ export function BoardEditor({
   });
   const {play, playback, focus, tool, textEntry} = viewModel;
   const {surround} = getCourtColors(play.sport, useTheme().name);
-  const width = stageSize?.width ?? Infinity;
+  const hasSideColumn = editorSize !== null && isShortAndWide(editorSize);
+  const barWidth = hasSideColumn
+    ? SIDE_COLUMN_WIDTH_DP
+    : (editorSize?.width ?? Infinity);
   const inspectedId = textEntry.entry ? null : focus.selectedId;
 
   return (
     <View style={[styles.editor, {paddingBottom: insets.bottom}]}>
-      <BoardHeader
-        history={history}
-        onBack={onBack}
-        onOpenMenu={() => {
-          playback.pause();
-          openMenu();
-        }}
-        onPlay={
-          width >= MIN_HEADER_PLAY_WIDTH_DP
-            ? viewModel.playFromStart
-            : undefined
-        }>
-        {headerActions}
-      </BoardHeader>
-      <View
-        onLayout={({nativeEvent: {layout}}) => {
-          // A screen that another one covers can report an empty layout.
-          if (layout.width > 0 && layout.height > 0) {
-            setStageSize({width: layout.width, height: layout.height});
-          }
-        }}
-        style={[
-          styles.stage,
-          !isCompact && styles.insetStage,
-          {backgroundColor: surround},
-        ]}>
-        {stageSize && (
-          <Stage
-            viewModel={viewModel}
-            size={stageSize}
-            hint={inspectedId === null ? findHint(play, tool) : undefined}
-            railActions={[...railActions, mirrorAction]}
-          />
-        )}
+      <View onLayout={handleEditorLayout} style={styles.fill}>
+        <View style={hasSideColumn ? styles.sideHeader : styles.header}>
+          <BoardHeader
+            history={history}
+            onBack={onBack}
+            onOpenMenu={() => {
+              playback.pause();
+              openMenu();
+            }}
+            onPlay={
+              barWidth >= MIN_HEADER_PLAY_WIDTH_DP
+                ? viewModel.playFromStart
+                : undefined
+            }>
+            {headerActions}
+          </BoardHeader>
+        </View>
+        <View
+          onLayout={handleStageLayout}
+          style={[
+            styles.stage,
+            !isCompact && styles.insetStage,
+            hasSideColumn && styles.sideStage,
+            {backgroundColor: surround},
+          ]}>
+          {stageSize && (
+            <Stage
+              viewModel={viewModel}
+              size={stageSize}
+              hint={inspectedId === null ? findHint(play, tool) : undefined}
+              railActions={[...railActions, mirrorAction]}
+            />
+          )}
+        </View>
+        <View style={hasSideColumn && styles.sideBar}>
+          {inspectedId === null ? (
+            <PlaybackBar playback={playback} />
+          ) : (
+            <Inspector
+              viewModel={viewModel}
+              id={inspectedId}
+              width={barWidth}
+            />
+          )}
+        </View>
       </View>
-      {inspectedId === null ? (
-        <PlaybackBar playback={playback} />
-      ) : (
-        <Inspector viewModel={viewModel} id={inspectedId} width={width} />
-      )}
     </View>
   );
 }

@@ -146,8 +146,7 @@ export function useBoardEditorViewModel({
     },
     playFromStart: () => {
       setSelectedId(null);
-      playback.timeMs.set(0);
-      playback.start();
+      playback.restart();
     },
   };
 }

@@ -18,12 +18,18 @@ interface Hints {
   completeHint: (kind: EditKind) => void;
 }
 
+/** Past this many paths, a hint would cover more than it teaches. */
+const MAX_HINTED_PATH_COUNT = 6;
+
 function getApplicableHints(play: Play, tool: Tool, wasEmpty: boolean): Hint[] {
   if (tool === 'cue') {
     return play.paths.length > 0 ? ['placeCue'] : [];
   }
   if (tool === 'feed') {
     return ['placeFeed'];
+  }
+  if (!wasEmpty || play.paths.length > MAX_HINTED_PATH_COUNT) {
+    return [];
   }
   const hasPlayer = getPlayers(play).length > 0;
   const applicability: [Hint, boolean][] = [
@@ -32,7 +38,7 @@ function getApplicableHints(play: Play, tool: Tool, wasEmpty: boolean): Hint[] {
     ['movePlayer', hasPlayer],
   ];
   return applicability
-    .filter(([, isApplicable]) => wasEmpty && isApplicable)
+    .filter(([, isApplicable]) => isApplicable)
     .map(([hint]) => hint);
 }
 

@@ -1,11 +1,11 @@
 import type {Point} from 'domain/geometry';
 import {getBall, getShotSource, type ShotSource} from 'domain/play/ball';
-import {findPath, findPiece} from 'domain/play/records';
+import {findPiece} from 'domain/play/records';
 import type {PathHandle} from 'drawing/handles';
 import {findDragTarget} from './hitTest';
 import type {Rally} from './rally';
 import {getChosenOrder, PENDING_FEED_ID, type BoardSnapshot} from './snapshot';
-import type {Target} from './targets';
+import {findLatestMover, type Target} from './targets';
 
 export interface Drag {
   /** What the drag does to the record `id`, unless `rally` has turned it into a shot. */
@@ -47,19 +47,6 @@ function beginPieceDrag(
     anchor,
     rally: beginRally(snapshot, source, pieceId),
   };
-}
-
-/** Returns the player of a move that is their latest as of the active step, else null. */
-function findLatestMover(
-  {play, focus}: BoardSnapshot,
-  moveId: string,
-): string | null {
-  const playerId = findPath(play, moveId)?.fromPieceId ?? null;
-  const latestMove = play.paths
-    .filter(path => path.kind === 'move' && path.fromPieceId === playerId)
-    .filter(({order}) => order <= focus.activeOrder)
-    .pop();
-  return latestMove?.id === moveId ? playerId : null;
 }
 
 function beginTargetDrag(snapshot: BoardSnapshot, target: Target): Drag | null {

@@ -11,6 +11,8 @@ import {getPointTargets, type Target} from './targets';
 const SYMBOL_RADIUS_DP = 14;
 /** Where strokes cross, this favours the one at full strength. */
 const FADED_STROKE_PENALTY_DP = 4;
+/** Lets a player who has run to a cone, or back to an earlier marker, be dragged on from there. */
+const BACKGROUND_PENALTY_DP = 7;
 /** Distances that differ by less than this are a tie. */
 const TIE_TOLERANCE_DP = 0.5;
 
@@ -40,7 +42,12 @@ function getPointHits(snapshot: BoardSnapshot, point: Point): Hit[] {
       const distanceDp = Math.min(getDistance(anchor, point), labelDistanceDp);
       return {target, distanceDp};
     })
-    .filter(({distanceDp}) => distanceDp <= POINT_HIT_RADIUS_DP);
+    .filter(({distanceDp}) => distanceDp <= POINT_HIT_RADIUS_DP)
+    .map(({target, distanceDp}) => ({
+      target,
+      distanceDp:
+        distanceDp + (target.isBackground ? BACKGROUND_PENALTY_DP : 0),
+    }));
 }
 
 function getStrokeHits(snapshot: BoardSnapshot, point: Point): Hit[] {

@@ -1,6 +1,8 @@
 import type {Point} from 'domain/geometry';
 import {getBall, getOrderBeforeShot} from 'domain/play/ball';
 import {
+  canHoldBall,
+  findPath,
   findShotBefore,
   getEquipment,
   getPlayers,
@@ -25,6 +27,8 @@ export interface Target {
   anchor: Point;
   /** A cue's label, in dp. */
   box?: Rect;
+  /** True for a symbol that players run to and balls land on, or that a player has left. */
+  isBackground?: boolean;
 }
 
 function getPausedState({play, pausedMoment}: BoardSnapshot): PlayState | null {
@@ -64,6 +68,19 @@ function getBallTargets(
   }));
 }
 
+/** Returns the player of a move that is their latest as of the active step, else null. */
+export function findLatestMover(
+  {play, focus}: BoardSnapshot,
+  moveId: string,
+): string | null {
+  const playerId = findPath(play, moveId)?.fromPieceId ?? null;
+  const latestMove = play.paths
+    .filter(path => path.kind === 'move' && path.fromPieceId === playerId)
+    .filter(({order}) => order <= focus.activeOrder)
+    .pop();
+  return latestMove?.id === moveId ? playerId : null;
+}
+
 export function getVisibleCueIds(snapshot: BoardSnapshot): string[] {
   const opacities = getPausedState(snapshot)?.cueOpacities;
   return snapshot.cueLayouts
@@ -94,12 +111,14 @@ export function getPointTargets(snapshot: BoardSnapshot): Target[] {
       kind: 'marker',
       id,
       anchor: projectPoint(viewport, end),
+      isBackground: findLatestMover(snapshot, id) === null,
     }));
   const tokens = [...getPlayers(play), ...getEquipment(play).reverse()].map(
     (piece): Target => ({
       kind: 'token',
       id: piece.id,
       anchor: projectPoint(viewport, pausedState?.players[piece.id] ?? piece),
+      isBackground: !canHoldBall(piece),
     }),
   );
   return [

@@ -79,6 +79,20 @@ test('a tie goes to a player’s latest position', () => {
   );
 });
 
+test('a player who has run to a cone wins over it', () => {
+  const position = createPoint(3, -6);
+  const play = addMove(
+    addPiece(createSinglesPlay(), {kind: 'cone', position}),
+    {
+      playerId: 'player-b',
+      id: 'run',
+      end: createPoint(3.3, -6),
+    },
+  );
+  const {snapshot} = new BoardSimulator(play);
+  expect(findDragTarget(snapshot, locateMeters(3, -6))?.id).toBe('run');
+});
+
 test('a cue is hit on its label', () => {
   const {snapshot} = new BoardSimulator(createRallyPlay());
   const {cueId, box} = snapshot.cueLayouts[0];
