@@ -35,7 +35,7 @@ test('settings of a Pro user', async ({page, launchApp, captureScreen}) => {
   await launchApp({
     settings: {
       isPro: true,
-      shareName: 'Coach Maximiliane Featherstonehaugh-Lopez',
+      shareName: 'Coach Maximilian Featherstonehaugh-Lopez',
       lastBackupAt: new Date().toISOString(),
     },
   });

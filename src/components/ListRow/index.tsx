@@ -4,6 +4,7 @@ import {Icon, type IconName} from 'components/Icon';
 import {Text} from 'components/Text';
 import {Touchable, type TouchableProps} from 'components/Touchable';
 import {spacing} from 'theme';
+import {useIsNarrow} from 'theme/useIsNarrow';
 
 interface RowContentProps {
   icon: IconName;
@@ -18,9 +19,10 @@ function RowContent({
   description,
   trailing,
 }: RowContentProps): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
     <>
-      <Icon name={icon} />
+      {!isNarrow && <Icon name={icon} />}
       <View style={styles.texts}>
         <Text variant="subheading">{label}</Text>
         {description !== undefined && (

@@ -75,7 +75,7 @@ export const backup = {
         other: "%{count} items can't be read",
       },
     },
-    invalidRecord: '“%{label}” has a missing or invalid value in %{field}',
+    invalidRecord: '“%{label}” has a missing or invalid “%{field}”',
     keepBoth: 'Keep both',
     keepBothOn: {
       one: 'Adds 1 play as a copy',

@@ -8,6 +8,7 @@ import {Notice} from 'components/Notice';
 import {Text} from 'components/Text';
 import {translate} from 'i18n';
 import {darkTheme, ThemeContext} from 'theme';
+import {useIsNarrow} from 'theme/useIsNarrow';
 import {PRO_FEATURE_ICONS, PRO_FEATURES, type ProFeature} from './proFeatures';
 import {useStyles} from './styles';
 import {useProUpgradeViewModel} from './useProUpgradeViewModel';
@@ -47,6 +48,7 @@ export function ProUpgradeDialog({
   onClose,
 }: ProUpgradeDialogProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const {price, activeRequest, failure, isPurchasePending, purchase, restore} =
     useProUpgradeViewModel(onClose);
   return (
@@ -66,7 +68,7 @@ export function ProUpgradeDialog({
             onPress={onClose}
           />
         </View>
-        <Text role="heading" variant="display">
+        <Text role="heading" variant={isNarrow ? 'title' : 'display'}>
           {translate('pro.headline')}
         </Text>
         {feature && (

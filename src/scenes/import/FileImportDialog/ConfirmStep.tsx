@@ -9,6 +9,7 @@ import type {ImportChoices} from 'data/import/applyImport';
 import {countPlays, type ImportPlan} from 'data/import/planImport';
 import {translate} from 'i18n';
 import {spacing} from 'theme';
+import {useIsNarrow} from 'theme/useIsNarrow';
 import {formatInvalidRecord} from '../formatInvalidRecord';
 import {ImportDialog} from '../ImportDialog';
 
@@ -31,13 +32,14 @@ function PreviewLine({
   count,
   detail,
 }: PreviewLineProps): ReactElement | null {
+  const isNarrow = useIsNarrow();
   if (count === 0) {
     return null;
   }
   const color = kind === 'unreadable' ? 'danger' : 'text';
   return (
     <View style={styles.line}>
-      <Icon name={PREVIEW_ICONS[kind]} color={color} />
+      {!isNarrow && <Icon name={PREVIEW_ICONS[kind]} color={color} />}
       <View style={styles.lineTexts}>
         <Text variant="bodyStrong" color={color}>
           {translate(`backup.import.preview.${kind}`, {count})}

@@ -9,6 +9,7 @@ import {selectIsPurchasePending} from 'data/billing/billingSlice';
 import {useAppSelector} from 'data/hooks';
 import {translate} from 'i18n';
 import {spacing} from 'theme';
+import {useIsNarrow} from 'theme/useIsNarrow';
 
 interface ProCardProps {
   isPro: boolean;
@@ -17,10 +18,11 @@ interface ProCardProps {
 
 export function ProCard({isPro, onUnlock}: ProCardProps): ReactElement {
   const isPurchasePending = useAppSelector(selectIsPurchasePending);
+  const isNarrow = useIsNarrow();
   const lockedStatus = isPurchasePending ? 'pending' : 'offer';
   return (
     <Card variant="panel" style={styles.card}>
-      <AppMark size={44} />
+      {!isNarrow && <AppMark size={44} />}
       <View style={styles.texts}>
         <Text variant="subheading" color="onDark">
           {translate('pro.name')}
