@@ -7,11 +7,13 @@ import {
   getFrameCard,
   getRadio,
   openEntry,
+  openFlagSheet,
   openFrame,
 } from '../e2e/support/bagDriver';
-import {getButton, openTab} from '../e2e/support/fixtures';
+import {getButton, openPlay, openTab} from '../e2e/support/fixtures';
 import {buildFrameRecord} from '../factories/bag';
-import {test} from './fixtures';
+import {createRallyPlay} from '../factories/plays';
+import {expect, test} from './fixtures';
 
 const LONGEST_NAME = 'Tournament frame with the leather grip 2';
 
@@ -69,9 +71,8 @@ test('bag and frames', async ({page, launchApp, captureScreen}) => {
   await captureScreen('bag');
   await openFrame(page);
   await captureScreen('frame');
-  await page.getByTestId('ledger').evaluate(list => {
-    list.firstElementChild?.scrollTo(0, 420);
-  });
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, 700);
   await captureScreen('frame-ledger');
 
   await getButton(page, 'More actions').tap();
@@ -111,9 +112,23 @@ test('flag and correct', async ({page, launchApp, captureScreen}) => {
   await openFrame(page);
   await getButton(page, 'Flag broken').tap();
   await captureScreen('frame-flagged');
+  await expect(getButton(page, 'Undo')).toBeHidden();
   await openEntry(page, '6 days');
   await captureScreen('correction');
 });
+
+for (const [name, frames] of Object.entries({
+  'flag-sheet': createSampleBag(),
+  'flag-sheet-empty': [],
+})) {
+  test(name, async ({page, launchApp, captureScreen}) => {
+    const play = createRallyPlay();
+    await launchApp({frames, plays: [play]});
+    await openPlay(page, play.title);
+    await openFlagSheet(page);
+    await captureScreen(name);
+  });
+}
 
 test('longest texts', async ({page, launchApp, captureScreen}) => {
   await launchApp({frames: [buildLongestTextRecord(), ...createSampleBag()]});

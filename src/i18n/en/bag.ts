@@ -28,7 +28,7 @@ export const bag = {
   },
   spec: {
     weightG: {label: 'Weight', unit: 'g', value: '%{value} g'},
-    swingWeight: {label: 'Swing weight', unit: 'kg·cm²', value: '%{value}'},
+    swingWeight: {label: 'Swing weight', unit: 'SW', value: '%{value}'},
     balanceMm: {label: 'Balance', unit: 'mm', value: '%{value} mm'},
   },
   flagSheet: {
@@ -43,12 +43,12 @@ export const bag = {
     more: 'More actions',
     strungOn: 'Strung %{strungOn}',
     brokenOn: 'Broke %{brokenOn}',
-    noStringsMessage: 'Log a restring to start this frame’s ledger.',
+    noStringsMessage: 'Log a restring to start this frame\'s ledger.',
     notes: 'Notes',
     duplicate: 'Duplicate frame',
     duplicateDescription: 'Same specs, with an empty ledger',
     delete: 'Delete frame',
-    deleteDescription: 'Removes it and its ledger from your bag',
+    deleteDescription: 'Also deletes its ledger',
     deleteTitle: 'Delete %{name}?',
     deleteMessage: {
       one: 'Its ledger of 1 stringing is deleted with it.',
@@ -120,19 +120,19 @@ export const bag = {
   },
   errors: {
     nameRequired: 'Give the frame a name.',
-    stringRequired: 'Enter the string’s name.',
+    stringRequired: 'Enter the string\'s name.',
     tooLong: 'Use at most %{max} characters.',
     tensionRange: 'Tension must be between %{min} and %{max} %{unit}.',
-    specRange: '%{label} must be between %{min} and %{max} %{unit}.',
+    specRange: 'Must be between %{min} and %{max}.',
     tooEarly: {
-      strung: 'Can’t be before %{day}, when the previous strings went in.',
-      broken: 'Can’t be before %{day}, when the previous strings broke.',
+      strung: 'Can\'t be before %{day}, when the previous strings went in.',
+      broken: 'Can\'t be before %{day}, when the previous strings broke.',
     },
     tooLate: {
-      today: 'Can’t be in the future. Choose %{day} or earlier.',
-      restrung: 'Can’t be after %{day}, when the frame was restrung.',
+      today: 'Can\'t be in the future. Choose %{day} or earlier.',
+      restrung: 'Can\'t be after %{day}, when the frame was restrung.',
     },
-    brokenBeforeStrung: 'Can’t be before %{day}, when these strings went in.',
+    brokenBeforeStrung: 'Can\'t be before %{day}, when these strings went in.',
   },
   toast: {
     flagged: '%{name} flagged broken',

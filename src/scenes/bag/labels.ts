@@ -26,14 +26,14 @@ export function formatSetup(stringing: Stringing | undefined): string {
 
 /** `latest` is the frame's latest stringing. */
 export function formatStatus(
-  latest: Stringing | undefined,
+  latest: Stringing,
   today: string,
 ): string {
-  if (latest?.endedOn === null) {
+  if (latest.endedOn === null) {
     return translate('bag.status.day', {count: getLifespanDays(latest, today)});
   }
   return translate(
-    latest?.endReason === 'broken'
+    latest.endReason === 'broken'
       ? 'bag.status.broken'
       : 'bag.status.unstrung',
   );
@@ -42,8 +42,8 @@ export function formatStatus(
 /** The accessible name of a frame's card. */
 export function describeFrame(record: FrameRecord, today: string): string {
   const latest = record.stringings.at(-1);
-  const details = latest ? [formatSetup(latest), formatTensions(latest)] : [];
-  return [record.frame.name, formatStatus(latest, today), ...details].join(
+  const details = latest ? [formatTensions(latest), formatStatus(latest, today)] : [];
+  return [record.frame.name, formatSetup(latest), ...details].join(
     ', ',
   );
 }

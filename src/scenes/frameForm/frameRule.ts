@@ -40,9 +40,8 @@ export function createDetailsInput(frame?: FrameDetails): FrameDetailsInput {
 
 function createSpecRule(name: SpecName) {
   const message = translate('bag.errors.specRange', {
-    ...SPEC_RANGES[name],
-    label: translate(`bag.spec.${name}.label`),
-    unit: translate(`bag.spec.${name}.unit`),
+    min: SPEC_RANGES[name].min,
+    max: translate(`bag.spec.${name}.value`, {value: SPEC_RANGES[name].max}),
   });
   return allowBlank(createNumberRule(SPEC_RANGES[name], message));
 }

@@ -50,7 +50,7 @@ export const FrameCard = memo(function FrameCardView({
             <Text variant="subheading" numberOfLines={2} style={styles.name}>
               {frame.name}
             </Text>
-            <StatusTag latest={latest} today={today} />
+            {latest && <StatusTag latest={latest} today={today} />}
           </View>
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
             {formatSetup(latest)}

@@ -5,7 +5,7 @@ import {formatStatus} from '../labels';
 
 interface StatusTagProps {
   /** The frame's latest stringing. */
-  latest: Stringing | undefined;
+  latest: Stringing;
   today: string;
   /** A broken frame always has the danger tone. */
   tone?: 'neutral' | 'onDark';
@@ -15,7 +15,7 @@ export function StatusTag({latest, today, tone}: StatusTagProps): ReactElement {
   return (
     <Tag
       label={formatStatus(latest, today)}
-      tone={latest?.endReason === 'broken' ? 'danger' : tone}
+      tone={latest.endReason === 'broken' ? 'danger' : tone}
     />
   );
 }

@@ -36,7 +36,8 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   tile: {
     flexGrow: 1,
-    paddingHorizontal: spacing.md - 1,
+    flexBasis: '28%',
+    paddingHorizontal: spacing.sm + 2,
     paddingVertical: spacing.sm,
     borderRadius: radii.field + 2,
   },

@@ -1,5 +1,5 @@
 import {useState, type ReactElement} from 'react';
-import {useController} from 'react-hook-form';
+import {useController, useFormContext} from 'react-hook-form';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {countDays, formatDay} from 'domain/bag/calendarDay';
 import {Icon} from 'components/Icon';
@@ -37,6 +37,7 @@ export function DayField({
   const {DatePicker} = useServices();
   const today = useToday();
   const {field, fieldState} = useController<Record<string, string>>({name});
+  const {trigger} = useFormContext();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const dayText = formatRelativeDay(field.value, today);
   return (
@@ -67,7 +68,11 @@ export function DayField({
           label={label}
           value={field.value}
           maximumDate={latestDay}
-          onChange={field.onChange}
+          onChange={day => {
+            field.onChange(day);
+            // At once, because the field may have scrolled out of view by the time of saving.
+            void trigger(name);
+          }}
           onDismiss={() => setIsPickerOpen(false)}
         />
       )}

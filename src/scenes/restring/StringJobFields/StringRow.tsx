@@ -10,6 +10,9 @@ import {TensionStepper} from './TensionStepper';
 
 export type StringDirection = 'mains' | 'crosses';
 
+/** Clearing one field can make an optional job blank, which clears the errors of the others. */
+const JOB_RULES = {deps: 'job'} as const;
+
 interface StringRowProps {
   direction: StringDirection;
   hasSuggestions: boolean;
@@ -27,9 +30,10 @@ export function StringRow({
   const styles = useStyles();
   const name = useController<StringJobForm, `job.${StringDirection}`>({
     name: `job.${direction}`,
+    rules: JOB_RULES,
   });
   const tension = useController<StringJobForm, `job.${StringDirection}Tension`>(
-    {name: `job.${direction}Tension`},
+    {name: `job.${direction}Tension`, rules: JOB_RULES},
   );
   const job = useWatch<StringJobForm, 'job'>({name: 'job'});
   return (

@@ -11,6 +11,8 @@ import {useTheme} from 'theme';
 import {useStyles} from './styles';
 
 const MAX_TEXT_LENGTH = 6;
+/** The longest text that fits at the full font size, such as "52.5". */
+const MAX_SHORT_TEXT_LENGTH = 4;
 
 interface TensionStepperProps {
   label: string;
@@ -75,7 +77,7 @@ export function TensionStepper({
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[styles.tensionInput, !value && styles.emptyTensionInput]}
+        style={[styles.tensionInput, !value && styles.emptyTensionInput, (value || inheritedValue).length > MAX_SHORT_TEXT_LENGTH && styles.longTensionInput]}
       />
       <IconButton
         icon="plus"

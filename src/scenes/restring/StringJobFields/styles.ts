@@ -18,6 +18,7 @@ export const useStyles = createStylesHook(({colors}) =>
       outlineStyle: 'solid',
     },
     emptyTensionInput: {fontFamily: typography.body.fontFamily},
+    longTensionInput: {fontSize: typography.body.fontSize},
     suggestions: {gap: spacing.sm, paddingTop: spacing.sm},
   }),
 );
