@@ -25,27 +25,22 @@ export function formatSetup(stringing: Stringing | undefined): string {
 }
 
 /** `latest` is the frame's latest stringing. */
-export function formatStatus(
-  latest: Stringing,
-  today: string,
-): string {
+export function formatStatus(latest: Stringing, today: string): string {
   if (latest.endedOn === null) {
     return translate('bag.status.day', {count: getLifespanDays(latest, today)});
   }
   return translate(
-    latest.endReason === 'broken'
-      ? 'bag.status.broken'
-      : 'bag.status.unstrung',
+    latest.endReason === 'broken' ? 'bag.status.broken' : 'bag.status.unstrung',
   );
 }
 
 /** The accessible name of a frame's card. */
 export function describeFrame(record: FrameRecord, today: string): string {
   const latest = record.stringings.at(-1);
-  const details = latest ? [formatTensions(latest), formatStatus(latest, today)] : [];
-  return [record.frame.name, formatSetup(latest), ...details].join(
-    ', ',
-  );
+  const details = latest
+    ? [formatTensions(latest), formatStatus(latest, today)]
+    : [];
+  return [record.frame.name, formatSetup(latest), ...details].join(', ');
 }
 
 /** "53 lb · 21 days · dead", or "53 lb · day 6" for an open stringing. */

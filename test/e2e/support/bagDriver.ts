@@ -1,8 +1,26 @@
 import type {Page} from '@playwright/test';
+import type {FrameRecord} from 'domain/bag/schema';
 import {decodeRow} from 'data/storage/rowFormat';
 import {frameTable} from 'data/storage/rowTables';
-import {expect, getButton} from './fixtures';
+import {test as base, expect, getButton, openTab} from './fixtures';
 import {readRows} from './storage';
+
+export {expect};
+
+interface Fixtures {
+  /** Launches the app on My Bag. The default `now` is 21 days after `buildStringing`'s day. */
+  openBag: (frames: FrameRecord[], now?: string) => Promise<void>;
+}
+
+export const test = base.extend<Fixtures>({
+  timezoneId: 'UTC',
+  openBag: ({page, launchApp}, provide) =>
+    provide(async (frames, now = '2026-03-22T12:00:00Z') => {
+      await page.clock.install({time: now});
+      await launchApp({frames});
+      await openTab(page, 'My Bag');
+    }),
+});
 
 export function getField(page: Page, name: string) {
   return page.getByRole('textbox', {name, exact: true});
@@ -40,6 +58,18 @@ export async function expectLedger(page: Page, expectedTitles: string[]) {
 
 export async function openEntry(page: Page, title: string) {
   await page.getByTestId('ledger-row').filter({hasText: title}).tap();
+}
+
+export async function openRestring(page: Page) {
+  await getButton(page, 'Log restring').tap();
+  await expect(page.getByRole('dialog', {name: 'Log restring'})).toBeVisible();
+}
+
+/** Opens the sheet from the board's play menu. */
+export async function openFlagSheet(page: Page) {
+  await getButton(page, /Edit the title and more$/).tap();
+  await getButton(page, 'Flag a broken string').tap();
+  await expect(page.getByRole('dialog', {name: 'Flag broken'})).toBeVisible();
 }
 
 export async function chooseDay(page: Page, label: string, day: string) {

@@ -77,7 +77,12 @@ export function TensionStepper({
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[styles.tensionInput, !value && styles.emptyTensionInput, (value || inheritedValue).length > MAX_SHORT_TEXT_LENGTH && styles.longTensionInput]}
+        style={[
+          styles.tensionInput,
+          !value && styles.emptyTensionInput,
+          (value || inheritedValue).length > MAX_SHORT_TEXT_LENGTH &&
+            styles.longTensionInput,
+        ]}
       />
       <IconButton
         icon="plus"

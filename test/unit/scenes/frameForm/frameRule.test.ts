@@ -32,7 +32,9 @@ test('a name alone is enough', () => {
 });
 
 test('a spec accepts a decimal comma', () => {
-  expect(rule.parse(buildInput({weightG: '323,5'})).details.weightG).toBe(323.5);
+  expect(rule.parse(buildInput({weightG: '323,5'})).details.weightG).toBe(
+    323.5,
+  );
 });
 
 test('notes keep their line breaks', () => {
