@@ -29,6 +29,7 @@ export const bagSlice = createSlice({
     },
   },
   selectors: {
+    selectBag: bag => bag,
     selectFrameRecord: (bag, frameId: string): FrameRecord | undefined =>
       bag[frameId],
   },
@@ -36,9 +37,10 @@ export const bagSlice = createSlice({
 
 export const {frameRecordsSaved, frameDeleted} = bagSlice.actions;
 export const {selectFrameRecord} = bagSlice.selectors;
+const {selectBag} = bagSlice.selectors;
 
 /** In the order in which the frames were added. */
-export const selectFrameRecords = createSelector([bagSlice.selectSlice], bag =>
+export const selectFrameRecords = createSelector([selectBag], bag =>
   Object.values(bag).sort((first, second) =>
     getSortKey(first) < getSortKey(second) ? -1 : 1,
   ),
