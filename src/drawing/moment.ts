@@ -19,6 +19,7 @@ import {
 } from './ball';
 import {getCourtColors, type CourtTheme} from './colors';
 import {drawCourt} from './court';
+import {collapseCrowdedCues} from './cueCrowding';
 import {layOutCues} from './cueLayout';
 import {drawCue} from './cues';
 import type {DisplayList} from './displayList';
@@ -90,7 +91,8 @@ export function createMomentRenderer(
 ): MomentRenderer {
   const timeline = buildTimeline(play);
   const scale = getSymbolScale(viewport);
-  const cues = layOutCues(play, viewport).map(layout => ({
+  const cueLayouts = layOutCues(play, viewport);
+  const cues = cueLayouts.map(layout => ({
     id: layout.cueId,
     shapes: drawCue(layout),
   }));
@@ -150,7 +152,9 @@ export function createMomentRenderer(
     background: drawBackground(OVERVIEW_FOCUS),
     foreground: drawState(
       getPlayStateAt(timeline, 0),
-      cues.flatMap(({shapes}) => shapes),
+      collapseCrowdedCues(play, cueLayouts, OVERVIEW_FOCUS).flatMap(layout =>
+        drawCue(layout),
+      ),
     ),
   });
 

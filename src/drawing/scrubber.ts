@@ -8,6 +8,7 @@ import {getRoundedRectData} from './pathData';
 import {drawCircle, drawPath, mergePaths} from './shapes';
 import {drawText} from './text/drawText';
 import {measureText} from './text/measureText';
+import type {Rect} from './viewport';
 
 export const SCRUBBER_HEIGHT_DP = 44;
 export const SCRUBBER_TRACK = {top: 14, height: 24, radius: 9} as const;
@@ -15,8 +16,10 @@ export const SCRUBBER_TRACK = {top: 14, height: 24, radius: 9} as const;
 const TICK_Y_DP = 6;
 const TICK_RADIUS_DP = 2.5;
 const FONT_SIZE = 12;
-const LABEL_INSET_DP = 9;
-const MIN_LABEL_MARGIN_DP = 1;
+const CAPTION_INSET_DP = 9;
+const MIN_CAPTION_MARGIN_DP = 2;
+/** A track on which fewer segments could show their number shows none. */
+const MIN_NUMBERED_FRACTION = 0.8;
 
 export interface ScrubberOptions {
   width: number;
@@ -37,27 +40,35 @@ export function getStepCaption(order: number, name: string): string {
   return `${order + 1} · ${name}`;
 }
 
-/** Each segment shows its caption, only its number, or nothing, as its width allows. */
-function drawSegmentLabel(
-  step: Step,
+/** Labels every segment with its caption, else with its number, else not at all, as the widths allow. */
+function drawLabels(
+  segments: Rect[],
   stepNames: string[],
-  left: number,
-  width: number,
   fill: string,
 ): DisplayList {
   const y = SCRUBBER_TRACK.top + SCRUBBER_TRACK.height / 2;
-  const caption = getStepCaption(step.order, stepNames[step.order]);
-  const margin = (width - measureText(caption, FONT_SIZE)) / 2;
-  if (margin >= MIN_LABEL_MARGIN_DP) {
-    const position = {x: left + Math.min(LABEL_INSET_DP, margin), y};
-    return [drawText(caption, position, FONT_SIZE, {fill, anchor: 'start'})];
+  const getMargin = (text: string, order: number) =>
+    (segments[order].width - measureText(text, FONT_SIZE)) / 2;
+  const captions = stepNames.map((name, order) => getStepCaption(order, name));
+  if (
+    captions.every(
+      (text, order) => getMargin(text, order) >= MIN_CAPTION_MARGIN_DP,
+    )
+  ) {
+    return captions.map((text, order) => {
+      const x =
+        segments[order].x + Math.min(CAPTION_INSET_DP, getMargin(text, order));
+      return drawText(text, {x, y}, FONT_SIZE, {fill, anchor: 'start'});
+    });
   }
-  const number = String(step.order + 1);
-  // Measuring the last number avoids a track that is numbered only up to 9.
-  return measureText(String(stepNames.length), FONT_SIZE) +
-    2 * MIN_LABEL_MARGIN_DP <=
-    width
-    ? [drawText(number, {x: left + width / 2, y}, FONT_SIZE, {fill})]
+  const numbers = segments.flatMap(({x, width}, order) => {
+    const text = String(order + 1);
+    return getMargin(text, order) >= 0
+      ? [drawText(text, {x: x + width / 2, y}, FONT_SIZE, {fill})]
+      : [];
+  });
+  return numbers.length >= MIN_NUMBERED_FRACTION * segments.length
+    ? numbers
     : [];
 }
 
@@ -70,24 +81,26 @@ export function drawScrubber(
   const getX = (timeMs: number) => (width * timeMs) / durationMs;
   const gap = Math.min(3, width / steps.length / 6);
 
+  const segments = steps.map(step => {
+    const isLast = step.order === steps.length - 1;
+    return {
+      x: getX(step.startMs),
+      y: SCRUBBER_TRACK.top,
+      width: Math.max(1, getX(step.durationMs) - (isLast ? 0 : gap)),
+      height: SCRUBBER_TRACK.height,
+    };
+  });
+
   const drawSegments = (getFill: (step: Step) => string, labelFill: string) => {
-    const segments = steps.map(step => {
-      const isLast = step.order === steps.length - 1;
-      const rect = {
-        x: getX(step.startMs),
-        y: SCRUBBER_TRACK.top,
-        width: Math.max(1, getX(step.durationMs) - (isLast ? 0 : gap)),
-        height: SCRUBBER_TRACK.height,
-      };
+    const boxes = segments.map((rect, order) => {
       const radius = Math.min(SCRUBBER_TRACK.radius, rect.width * 0.35);
-      return {
-        box: drawPath(getRoundedRectData(rect, radius), {fill: getFill(step)}),
-        label: drawSegmentLabel(step, stepNames, rect.x, rect.width, labelFill),
-      };
+      return drawPath(getRoundedRectData(rect, radius), {
+        fill: getFill(steps[order]),
+      });
     });
     return [
-      ...mergePaths(segments.map(({box}) => box)),
-      ...segments.flatMap(({label}) => label),
+      ...mergePaths(boxes),
+      ...drawLabels(segments, stepNames, labelFill),
     ];
   };
 

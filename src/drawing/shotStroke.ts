@@ -23,6 +23,8 @@ export const SHOT_WIDTH_DP = 2.8;
 const ARROW_LENGTH_DP = 13;
 const CRESCENT_WIDTH_DP = 7.5;
 const CHEVRON_SPACING_DP = 13;
+/** A shorter shot, such as a dink, has room for only one. */
+const MIN_THREE_CHEVRON_LENGTH_DP = 150;
 const LOB_DOT_SPACING_DP = 12;
 
 export interface StrokeStyle {
@@ -78,12 +80,13 @@ export function drawCrescent(
 
 /** Drawn on the hitter's side, where neither the handle nor the bounce mark is. */
 function drawChevrons(curve: Curve, {color, scale}: StrokeStyle): PathShape {
-  const spacing = Math.min(
-    0.12,
-    (CHEVRON_SPACING_DP * scale) / Math.max(1, estimateCurveLength(curve)),
-  );
-  const chevrons = [-1, 0, 1].map(index => {
-    const frame = getCurveFrame(curve, 0.27 + index * spacing);
+  const lengthDp = estimateCurveLength(curve) / scale;
+  const offsets =
+    lengthDp < MIN_THREE_CHEVRON_LENGTH_DP
+      ? [0]
+      : [-1, 0, 1].map(index => (index * CHEVRON_SPACING_DP) / lengthDp);
+  const chevrons = offsets.map(offset => {
+    const frame = getCurveFrame(curve, 0.27 + offset);
     return getPolylineData([
       getFramePoint(frame, -6 * scale, -5.5 * scale),
       frame.point,

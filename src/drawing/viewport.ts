@@ -94,3 +94,12 @@ export function getNearestPointInRect(rect: Rect, point: Point): Point {
     y: clamp(point.y, rect.y, rect.y + rect.height),
   };
 }
+
+export function isOverlapping(a: Rect, b: Rect): boolean {
+  return (
+    a.x < b.x + b.width &&
+    b.x < a.x + a.width &&
+    a.y < b.y + b.height &&
+    b.y < a.y + a.height
+  );
+}

@@ -39,3 +39,10 @@ for (const [name, play, fraction] of [
     await captureScreen(name);
   });
 }
+
+test('a crowded stopped board', async ({page, launchApp, captureScreen}) => {
+  const play = createLargestPlay();
+  await launchApp({plays: [play]});
+  await openPlay(page, play.title);
+  await captureScreen('playback-crowded-cues');
+});

@@ -1,5 +1,6 @@
 import {memo} from 'react';
 import {getPlayers} from 'domain/play/records';
+import {collapseCrowdedCues} from 'drawing/cueCrowding';
 import type {CueLayout} from 'drawing/cueLayout';
 import {projectPoint} from 'drawing/viewport';
 import {CueView} from './CueView';
@@ -8,11 +9,19 @@ import {PieceView} from './PieceView';
 
 interface StoppedPiecesProps extends LayerProps {
   cueLayouts: CueLayout[];
+  activeOrder: number;
 }
 
 /** Players at their start and every cue. Nothing is animated, so an edit shows in the same commit. */
 export const StoppedPieces = memo(
-  ({play, viewport, selectedId, hiddenIds, cueLayouts}: StoppedPiecesProps) => {
+  ({
+    play,
+    viewport,
+    selectedId,
+    hiddenIds,
+    cueLayouts,
+    activeOrder,
+  }: StoppedPiecesProps) => {
     return (
       <>
         {getPlayers(play)
@@ -30,7 +39,11 @@ export const StoppedPieces = memo(
               />
             );
           })}
-        {cueLayouts
+        {collapseCrowdedCues(play, cueLayouts, {
+          status: 'stopped',
+          activeOrder,
+          selectedId,
+        })
           .filter(({cueId}) => !hiddenIds.includes(cueId))
           .map(layout => (
             <CueView

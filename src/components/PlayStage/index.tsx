@@ -72,7 +72,11 @@ export const PlayStage = memo(
         <PathLayer {...layerProps} playback={playback} activeOrder={order} />
         {!isStopped && restingBall}
         {isStopped ? (
-          <StoppedPieces {...layerProps} cueLayouts={cueLayouts} />
+          <StoppedPieces
+            {...layerProps}
+            activeOrder={order}
+            cueLayouts={cueLayouts}
+          />
         ) : (
           <MovingPieces
             {...layerProps}

@@ -32,7 +32,11 @@ export const PlaybackBar = memo(({playback}: {playback: Playback}) => {
         ) : (
           <>
             <Scrubber playback={playback} />
-            {isNarrow && <Readout playback={playback} />}
+            {isNarrow && (
+              <View style={styles.trackSide}>
+                <Readout playback={playback} />
+              </View>
+            )}
           </>
         )}
       </View>

@@ -23,7 +23,6 @@ export const useStyles = createStylesHook(({colors}) =>
     scrubberRow: {
       height: SCRUBBER_HEIGHT_DP,
       flexDirection: 'row',
-      alignItems: 'flex-end',
       gap: spacing.sm,
     },
     slider: {flex: 1, height: SCRUBBER_HEIGHT_DP},
@@ -42,7 +41,6 @@ export const useStyles = createStylesHook(({colors}) =>
     },
     emptyTrack: {
       flex: 1,
-      alignSelf: 'flex-start',
       marginTop: SCRUBBER_TRACK.top,
       height: SCRUBBER_TRACK.height,
       borderRadius: SCRUBBER_TRACK.radius,
@@ -60,6 +58,12 @@ export const useStyles = createStylesHook(({colors}) =>
       justifyContent: 'space-between',
     },
     readout: {width: 84, pointerEvents: 'none'},
+    // Centres the readout on the track, which lies below the cue ticks.
+    trackSide: {
+      justifyContent: 'center',
+      marginTop:
+        2 * SCRUBBER_TRACK.top + SCRUBBER_TRACK.height - SCRUBBER_HEIGHT_DP,
+    },
     time: {
       ...typography.caption,
       height: typography.caption.lineHeight,

@@ -11,6 +11,7 @@ import {
   fitViewport,
   getNearestPointInRect,
   getSquareAround,
+  isOverlapping,
   projectPoint,
 } from 'drawing/viewport';
 import {
@@ -18,7 +19,7 @@ import {
   createLargestPlay,
   createRallyPlay,
 } from '../../factories/plays';
-import {isInside, isOverlapping, PHONE_VIEWPORT} from './inspectShapes';
+import {isInside, PHONE_VIEWPORT} from './inspectShapes';
 
 const SMALL_VIEWPORT = fitViewport({width: 250, height: 370});
 const LONG_TEXT = 'Stay low through the ball, then recover!';

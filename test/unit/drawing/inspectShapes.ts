@@ -45,15 +45,6 @@ export function getPathBounds(d: string): Rect {
   return {x, y, width: Math.max(...xs) - x, height: Math.max(...ys) - y};
 }
 
-export function isOverlapping(a: Rect, b: Rect): boolean {
-  return (
-    a.x < b.x + b.width &&
-    b.x < a.x + a.width &&
-    a.y < b.y + b.height &&
-    b.y < a.y + a.height
-  );
-}
-
 export function isInside(inner: Rect, outer: Rect): boolean {
   return (
     inner.x >= outer.x &&

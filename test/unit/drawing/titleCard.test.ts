@@ -6,13 +6,9 @@ import {
 import type {Play} from 'domain/play/types';
 import {measureText} from 'drawing/text/measureText';
 import {drawTitleCard} from 'drawing/titleCard';
+import {isOverlapping} from 'drawing/viewport';
 import {createLargestPlay, createRallyPlay} from '../../factories/plays';
-import {
-  findInvalidShapes,
-  getTexts,
-  isInside,
-  isOverlapping,
-} from './inspectShapes';
+import {findInvalidShapes, getTexts, isInside} from './inspectShapes';
 
 describe.each([
   ['portrait', {width: 360, height: 640}],
