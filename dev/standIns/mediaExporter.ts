@@ -10,6 +10,8 @@ import {
   createFrameRenderer,
   type FrameRenderer,
 } from './encoders/frameRenderer';
+import {createGifEncoder} from './encoders/gifEncoder';
+import {createMp4Encoder} from './encoders/mp4Encoder';
 
 interface Session {
   outputPath: string;
@@ -57,16 +59,13 @@ export class BrowserMediaExporter implements MediaExporter {
     this.session = {outputPath: options.outputPath, renderer, encoder};
   }
 
-  /** The encoder libraries load on first use, so that they do not count towards launch time. */
   private async createEncoder(
     {context}: FrameRenderer,
     options: ExportOptions,
   ): Promise<FrameEncoder> {
     if (options.format === 'gif') {
-      const {createGifEncoder} = await import('./encoders/gifEncoder');
       return createGifEncoder(context, options);
     }
-    const {createMp4Encoder} = await import('./encoders/mp4Encoder');
     const recording =
       options.audioPath === null
         ? null

@@ -45,11 +45,12 @@ test('acceptance 6: cancelling a video leaves no file and a usable board', async
 
 test('acceptance 7: offline, Live link is disabled and a GIF still exports', async ({
   page,
+  context,
   launchApp,
 }) => {
-  await launchShareSheet({page, launchApp}, play, {
-    query: {network: 'offline'},
-  });
+  await launchShareSheet({page, launchApp}, play);
+
+  await context.setOffline(true);
 
   await expect(getButton(page, 'Live link')).toBeDisabled();
   await expect(getButton(page, 'Live link')).toContainText(

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {ScrollView} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Screen} from 'components/Screen';
 import {ScreenHeader} from 'components/ScreenHeader';
@@ -8,7 +8,7 @@ import {selectOpenPlay} from 'data/plays';
 import type {Play} from 'domain/play/types';
 import {translate} from 'i18n';
 import type {SceneProps} from 'scenes/navigation/routes';
-import {spacing} from 'theme';
+import {spacing, useWindowSizeClass} from 'theme';
 import {ControlPanel} from './ControlPanel';
 import {ProblemNotice} from './ProblemNotice';
 import {Stage} from './Stage';
@@ -18,12 +18,14 @@ import {useNarrationViewModel} from './useNarrationViewModel';
 function NarrationRecorder({play}: {play: Play}): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isWide = useWindowSizeClass() === 'expanded';
   const viewModel = useNarrationViewModel(play);
   const {recorderState, problem} = viewModel;
   return (
     <ScrollView
       contentContainerStyle={[
         styles.content,
+        isWide && styles.wideContent,
         {paddingBottom: insets.bottom + spacing.md},
       ]}>
       <Stage
@@ -36,8 +38,10 @@ function NarrationRecorder({play}: {play: Play}): ReactElement {
             : null
         }
       />
-      {problem && <ProblemNotice problem={problem} />}
-      <ControlPanel viewModel={viewModel} />
+      <View style={[styles.controls, isWide && styles.sideControls]}>
+        {problem && <ProblemNotice problem={problem} />}
+        <ControlPanel viewModel={viewModel} />
+      </View>
     </ScrollView>
   );
 }

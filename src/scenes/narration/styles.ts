@@ -11,6 +11,9 @@ export const useStyles = createStylesHook(({colors}) =>
       gap: spacing.md,
       padding: spacing.md,
     },
+    wideContent: {flexDirection: 'row', maxWidth: 900, gap: spacing.xl},
+    controls: {gap: spacing.md},
+    sideControls: {width: 380, justifyContent: 'center'},
     stage: {flex: 1, minHeight: 160},
     centered: {
       position: 'absolute',

@@ -123,6 +123,7 @@ export function useNarrationViewModel(play: Play): NarrationViewModel {
     setIsReviewing(isNowReviewing) {
       listenBack.stop();
       setProblem(null);
+      setSpeed(take?.speed ?? speed);
       setIsReviewing(isNowReviewing);
     },
     toggleListening({fileName}) {
