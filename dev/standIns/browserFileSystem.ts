@@ -1,5 +1,8 @@
 import {ServiceError} from 'services/ServiceError';
 
+/** By path. Shared, because every instance is a view of the same files. */
+const appendedParts = new Map<string, Blob[]>();
+
 function splitPath(path: string): string[] {
   return path.split('/').filter(name => name !== '');
 }
@@ -33,8 +36,6 @@ function rethrowUnlessNotFound(error: unknown): void {
 
 /** Files in the browser's origin private file system, which survives a reload. */
 export class BrowserFileSystem {
-  private readonly appendedParts = new Map<string, Blob[]>();
-
   constructor(private readonly isFull: boolean) {}
 
   async createDirectory(path: string): Promise<void> {
@@ -44,7 +45,7 @@ export class BrowserFileSystem {
   async readFile(path: string): Promise<File> {
     const {parent, name} = await openParent(path);
     const file = await (await parent.getFileHandle(name)).getFile();
-    return new File([file, ...(this.appendedParts.get(path) ?? [])], name);
+    return new File([file, ...(appendedParts.get(path) ?? [])], name);
   }
 
   /** The directory of `path` must exist. */
@@ -52,7 +53,7 @@ export class BrowserFileSystem {
     if (this.isFull) {
       throw new ServiceError('diskFull', `No space is left to write ${path}.`);
     }
-    this.appendedParts.delete(path);
+    appendedParts.delete(path);
     const {parent, name} = await openParent(path);
     const handle = await parent.getFileHandle(name, {create: true});
     const stream = await handle.createWritable();
@@ -62,9 +63,9 @@ export class BrowserFileSystem {
 
   /** Appended text stays in memory, because the browser copies the whole file for each append. */
   appendText(path: string, text: string): void {
-    const parts = this.appendedParts.get(path) ?? [];
+    const parts = appendedParts.get(path) ?? [];
     parts.push(new Blob([text]));
-    this.appendedParts.set(path, parts);
+    appendedParts.set(path, parts);
   }
 
   async listNames(path: string): Promise<string[]> {
@@ -78,7 +79,7 @@ export class BrowserFileSystem {
   }
 
   async deletePath(path: string): Promise<void> {
-    this.appendedParts.delete(path);
+    appendedParts.delete(path);
     try {
       const {parent, name} = await openParent(path);
       await parent.removeEntry(name, {recursive: true});

@@ -16,7 +16,8 @@ export async function createFrameRenderer({
   ExportOptions,
   'widthPx' | 'heightPx' | 'scale'
 >): Promise<FrameRenderer> {
-  await Promise.all(
+  // Offline, a face that the page has not shown yet fails to load. The export does without it.
+  await Promise.allSettled(
     Object.values(FONT_FAMILIES).map(family =>
       document.fonts.load(`16px ${family}`),
     ),

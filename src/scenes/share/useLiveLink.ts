@@ -1,8 +1,9 @@
-import {useEffect, useRef, useState} from 'react';
+import {useRef, useState} from 'react';
 import {useAppDispatch} from 'data/hooks';
 import {trackEvent} from 'data/stats';
 import type {TitleCardContent} from 'drawing/titleCard';
 import {useServices} from 'services/ServicesContext';
+import {useIsOnline} from 'services/useIsOnline';
 
 type LinkState =
   {status: 'idle' | 'creating' | 'failed'} | {status: 'created'; url: string};
@@ -19,12 +20,11 @@ export interface LiveLink {
 }
 
 export function useLiveLink({play, shareName}: TitleCardContent): LiveLink {
-  const {shareApi, networkStatus, haptics} = useServices();
+  const {shareApi, haptics} = useServices();
   const dispatch = useAppDispatch();
   const [state, setState] = useState(IDLE);
-  const [isOnline, setIsOnline] = useState(true);
+  const isOnline = useIsOnline();
   const pendingRequest = useRef<Promise<string> | null>(null);
-  useEffect(() => networkStatus.subscribe(setIsOnline), [networkStatus]);
 
   async function create() {
     setState({status: 'creating'});
