@@ -30,3 +30,12 @@ body {
   font-family: Nunito-Black;
   src: url('../src/assets/fonts/Nunito-Black.ttf');
 }
+
+/*
+ * The navigator's browser build gives a covered screen `display: none`, whereas a phone keeps its
+ * layout. Without a layout every list item measures 0, and a virtualized list mounts all of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -127,6 +127,21 @@ test('a vertical drag on a card scrolls the list', async ({
     .toBeGreaterThan(200);
 });
 
+test('a playbook that the board covers mounts no further cards', async ({
+  page,
+  launchApp,
+}) => {
+  await launchApp({
+    plays: Array.from({length: 200}, (_, index) => ({
+      ...RALLY,
+      id: `play-${index}`,
+    })),
+  });
+  await page.getByTestId('play-card').first().tap();
+  await getButton(page, 'Next shot').tap();
+  expect(await page.getByTestId('play-card').count()).toBeLessThan(30);
+});
+
 test('padel is doubles only', async ({page, launchApp}) => {
   await launchApp();
   await getButton(page, 'New play').tap();

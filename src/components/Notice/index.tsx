@@ -3,6 +3,7 @@ import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {Button} from 'components/Button';
 import {Icon, type IconName} from 'components/Icon';
 import {Text} from 'components/Text';
+import {useAnnouncement} from 'components/useAnnouncement';
 import {createStylesHook, radii, spacing} from 'theme';
 
 interface NoticeProps {
@@ -22,11 +23,12 @@ export function Notice({
   style,
 }: NoticeProps): ReactElement {
   const styles = useStyles();
+  useAnnouncement(message);
   const isDanger = tone === 'danger';
   return (
     <View
       role={isDanger ? 'alert' : 'status'}
-      aria-live="polite"
+
       style={[styles.notice, styles[tone], style]}>
       <Icon
         name={

@@ -13,6 +13,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {Text} from 'components/Text';
+import {useAnnouncement} from 'components/useAnnouncement';
 import {useTheme} from 'theme';
 import {useFieldStyles} from './styles';
 
@@ -35,6 +36,7 @@ export function FieldError({
   message: string | undefined;
 }): ReactElement | null {
   const styles = useFieldStyles();
+  useAnnouncement(message);
   if (message === undefined) {
     return null;
   }
