@@ -20,6 +20,28 @@ async function openAndWait(page: Page, url: string, dialogName: string) {
   await expect(getDialog(page, dialogName)).toBeVisible();
 }
 
+/** Holds a transaction open, so that the app's reads and writes wait. Returns the release function. */
+async function lockStorage(page: Page) {
+  const lock = await page.evaluateHandle(
+    () =>
+      new Promise<{isHeld: boolean}>(resolve => {
+        const state = {isHeld: true};
+        const request = indexedDB.open('chalkpoint');
+        request.onsuccess = () => {
+          const store = request.result
+            .transaction('entries', 'readwrite')
+            .objectStore('entries');
+          const extendTransaction = () => {
+            store.count().onsuccess = state.isHeld ? extendTransaction : null;
+          };
+          extendTransaction();
+          resolve(state);
+        };
+      }),
+  );
+  return () => lock.evaluate(state => (state.isHeld = false));
+}
+
 test('a file with every kind of record', async ({
   page,
   launchApp,
@@ -38,28 +60,27 @@ test('a file with every kind of record', async ({
     ],
     frames: [buildFrameRecord()],
   });
-  await openAndWait(page, createDocumentUrl(text), 'Import 5 plays?');
+  const finishReading = await lockStorage(page);
+  await openAndWait(page, createDocumentUrl(text), 'Reading the backup');
+  await captureScreen('import-reading');
+  await finishReading();
+  await expect(getDialog(page, 'Import 5 plays?')).toBeVisible();
   await captureScreen('import-confirm');
+
+  const finishWriting = await lockStorage(page);
   await answerDialog(page, 'Import 5 plays?', 'Import');
+  await captureScreen('import-writing');
+  await finishWriting();
   await expect(getDialog(page, 'Import complete')).toBeVisible();
   await captureScreen('import-result');
 });
 
-test('reading, and a failed write', async ({
-  page,
-  launchApp,
-  captureScreen,
-}) => {
+test('a failed write', async ({page, launchApp, captureScreen}) => {
   await launchApp({query: {storage: 'writeError'}});
-  const {promise: fileRequest, resolve: releaseFile} =
-    Promise.withResolvers<void>();
-  await page.route('**/slow-file', async route => {
-    await fileRequest;
-    await route.fulfill({body: buildBackupText({plays: [createRallyPlay()]})});
-  });
-  await openAndWait(page, 'slow-file', 'Reading the backup');
-  await captureScreen('import-reading');
-  releaseFile();
+  await openUrl(
+    page,
+    createDocumentUrl(buildBackupText({plays: [createRallyPlay()]})),
+  );
   await answerDialog(page, 'Import 1 play?', 'Import');
   await expect(getDialog(page, "The import didn't finish")).toBeVisible();
   await captureScreen('import-write-failed');

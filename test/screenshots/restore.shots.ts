@@ -23,6 +23,16 @@ for (const [name, query] of Object.entries<Record<string, string>>({
   });
 }
 
+test('restore: loading', async ({page, launchApp, captureScreen}) => {
+  await launchApp();
+  await page.evaluate(() => {
+    navigator.storage.getDirectory = () => new Promise(() => undefined);
+  });
+  await openTab(page, 'Settings');
+  await getButton(page, 'Restore').tap();
+  await captureScreen('restore-loading');
+});
+
 test('the offer and the list', async ({page, launchApp, captureScreen}) => {
   const fileNames = [0, 1, 4, 40, 400].map((ageDays, index) =>
     buildGenerationFileName({

@@ -83,7 +83,7 @@ export const backup = {
     },
     keepBothOff: 'Replaces %{count} of your plays',
     includeFrames: {one: 'Include 1 frame', other: 'Include %{count} frames'},
-    includeFramesDescription: 'With restrings, into My Bag',
+    includeFramesDescription: 'With their restrings',
     done: {
       title: 'Import complete',
       unchangedTitle: 'Nothing new to import',

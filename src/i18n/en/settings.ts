@@ -3,7 +3,7 @@ export const settings = {
   proCard: {
     offer: 'Pay once. No subscription.',
     pending: 'Purchase waiting for approval',
-    owned: 'Yours for good. Thank you!',
+    owned: 'Yours for good.',
     unlock: 'Unlock',
     unlocked: 'Unlocked',
   },

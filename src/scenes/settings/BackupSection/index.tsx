@@ -75,6 +75,6 @@ export function BackupSection(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  button: {maxWidth: '45%'},
+  button: {maxWidth: '50%'},
   notice: {marginHorizontal: spacing.md, marginVertical: spacing.xs},
 });
