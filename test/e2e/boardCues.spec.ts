@@ -1,3 +1,4 @@
+import type {Page} from '@playwright/test';
 import {getPointOnCurve} from 'domain/geometry';
 import {getPathPointAt} from 'domain/play/pathProgress';
 import {getCues, getEquipment} from 'domain/play/records';
@@ -104,38 +105,57 @@ test.describe('on a 375 × 667 screen', () => {
   const keyboardHeight = 300;
   test.use({viewport});
 
-  test('the field and the pin stay above the keyboard, and later taps land correctly', async ({
-    page,
-    openBoard,
-    board,
-    waitForPlay,
-  }) => {
-    const pin = {x: 0.25, y: 0.9};
-    await openBoard(createSinglesPlay());
-    const surfaceBox = await board.getSurfaceBox();
-    await board.selectTool('Cue');
-    await board.tap(pin);
-    const field = page.getByRole('textbox');
-    await field.fill(LONGEST_TEXT);
+  // A browser shows no keyboard, so each of these takes its height in one of the phones' two ways.
+  const keyboards = {
+    'shrinks the window': (page: Page) =>
+      page.setViewportSize({
+        ...viewport,
+        height: viewport.height - keyboardHeight,
+      }),
+    'covers the court': (page: Page) =>
+      page.getByTestId('scrim').evaluate((scrim, height) => {
+        const backdrop = scrim.parentElement?.parentElement;
+        backdrop?.style.setProperty('padding-bottom', `${height}px`);
+      }, keyboardHeight),
+  };
 
-    // A browser shows no keyboard; this takes its height from the window.
-    const height = viewport.height - keyboardHeight;
-    await page.setViewportSize({...viewport, height});
-    await expect(field).toBeInViewport({ratio: 1});
-    await expect(async () => {
-      const [{y}] = await board.convertToPage(pin);
-      expect(y).toBeLessThan((await getBox(field)).y - 20);
-      expect(y).toBeGreaterThan(90);
-    }).toPass();
+  for (const [behavior, openKeyboard] of Object.entries(keyboards)) {
+    test(`field and pin stay above a keyboard that ${behavior}, and later taps land correctly`, async ({
+      page,
+      openBoard,
+      board,
+      waitForPlay,
+    }) => {
+      const pin = {x: 0.25, y: 0.9};
+      await openBoard(createSinglesPlay());
+      const surfaceBox = await board.getSurfaceBox();
+      await board.selectTool('Cue');
+      await board.tap(pin);
+      const field = page.getByRole('textbox');
+      await field.fill(LONGEST_TEXT);
 
-    await page.keyboard.press('Enter');
-    await page.setViewportSize(viewport);
-    await expect.poll(() => board.getSurfaceBox()).toEqual(surfaceBox);
-    await board.selectTool('Cone');
-    await board.tap({x: 0.7, y: 0.3});
+      await openKeyboard(page);
 
-    const play = await waitForPlay(saved => getEquipment(saved).length === 1);
-    expectNear(getEquipment(play)[0], {x: 0.7, y: 0.3});
-    expect(getCues(play)[0].label).toBe(LONGEST_TEXT);
-  });
+      await expect(async () => {
+        const fieldBox = await getBox(field);
+        const [{y: pinY}] = await board.convertToPage(pin);
+        expect(fieldBox.y + fieldBox.height).toBeLessThan(
+          viewport.height - keyboardHeight,
+        );
+        expect(pinY).toBeLessThan(fieldBox.y - 20);
+        expect(pinY).toBeGreaterThan(90);
+      }).toPass();
+
+      await page.keyboard.press('Enter');
+      await page.setViewportSize(viewport);
+      await expect(field).toHaveCount(0);
+      await expect.poll(() => board.getSurfaceBox()).toEqual(surfaceBox);
+      await board.selectTool('Cone');
+      await board.tap({x: 0.7, y: 0.3});
+
+      const play = await waitForPlay(saved => getEquipment(saved).length === 1);
+      expectNear(getEquipment(play)[0], {x: 0.7, y: 0.3});
+      expect(getCues(play)[0].label).toBe(LONGEST_TEXT);
+    });
+  }
 });

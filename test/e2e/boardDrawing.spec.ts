@@ -148,6 +148,22 @@ test('a long press and a drag move a player without drawing', async ({
   expect(play.paths).toEqual([]);
 });
 
+test('a selected shot’s end can be dragged from under the ball', async ({
+  openBoard,
+  board,
+  waitForPlay,
+}) => {
+  const play = addShot(createSinglesPlay(), {end: RALLY_ENDS[0]});
+  await openBoard(play);
+  await board.tap(getPointOnCurve(play.paths[0], 0.5));
+
+  await board.dragBall({x: 0.5, y: 0.2});
+
+  const {paths} = await waitForPlay(saved => saved.paths[0].end.x < 0.6);
+  expect(paths).toHaveLength(1);
+  expectNear(paths[0].end, {x: 0.5, y: 0.2});
+});
+
 test('while paused, a drag sets where a player finishes that step', async ({
   page,
   openBoard,

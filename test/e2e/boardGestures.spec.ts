@@ -138,6 +138,26 @@ test('after a pinch to 2×, the remaining finger moves and drops nothing', async
   await expect(getButton(page, 'Undo')).toBeDisabled();
 });
 
+test('leaving the app discards the draft', async ({
+  page,
+  touch,
+  openBoard,
+  board,
+}) => {
+  await openBoard(createSinglesPlay());
+  await board.startDrag(await board.getBallPosition(), FAR);
+  await expect(page.getByTestId('draft-ball')).toBeVisible();
+
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', {value: 'hidden'});
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await touch.release();
+
+  await expect(page.getByTestId('draft-ball')).toHaveCount(0);
+  await expect(getButton(page, 'Undo')).toBeDisabled();
+});
+
 test('Fit returns to the whole court', async ({
   page,
   touch,

@@ -54,9 +54,8 @@ export function BoardScene({
             playId={playId}
             onBack={navigation.goBack}
             panelAction={{
-              icon: 'dock-left',
+              icon: isPanelOpen ? 'chevron-double-left' : 'dock-left',
               label: translate('board.plays'),
-              isOn: isPanelOpen,
               onPress: () =>
                 setIsPanelOpenBySize({
                   ...isPanelOpenBySize,

@@ -55,10 +55,18 @@ export function PinInView({
     transform: [{translateY: shift.get()}],
   }));
   return (
-    <View ref={frame} collapsable={false} style={StyleSheet.absoluteFill}>
+    <View
+      ref={frame}
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, pinY !== null && styles.inert]}>
       <Animated.View style={[StyleSheet.absoluteFill, shiftStyle]}>
         {children}
       </Animated.View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // On Android, gestures pass through an overlay that has no background, such as the field's.
+  inert: {pointerEvents: 'none'},
+});

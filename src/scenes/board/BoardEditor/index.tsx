@@ -14,7 +14,7 @@ import {BoardHeader} from './BoardHeader';
 import {Stage} from './Stage';
 import {SIDE_COLUMN_WIDTH_DP, useStyles} from './styles';
 import {useBoardEditorViewModel} from './useBoardEditorViewModel';
-import {useHints, type HintStore} from './useHints';
+import {useExpiringHint, useHints, type HintStore} from './useHints';
 import {useLayoutSize} from './useLayoutSize';
 import {usePlayActions} from './usePlayActions';
 
@@ -71,6 +71,10 @@ export function BoardEditor({
     ? SIDE_COLUMN_WIDTH_DP
     : (editorSize?.width ?? Infinity);
   const inspectedId = textEntry.entry ? null : focus.selectedId;
+  const hint = useExpiringHint(
+    inspectedId === null ? findHint(play, tool) : undefined,
+    play,
+  );
 
   return (
     <View style={[styles.editor, {paddingBottom: insets.bottom}]}>
@@ -103,7 +107,7 @@ export function BoardEditor({
             <Stage
               viewModel={viewModel}
               size={stageSize}
-              hint={inspectedId === null ? findHint(play, tool) : undefined}
+              hint={hint}
               railActions={[...railActions, mirrorAction]}
             />
           )}

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {getBall} from 'domain/play/ball';
 import {getPlayers} from 'domain/play/records';
 import type {Play} from 'domain/play/types';
@@ -18,8 +18,7 @@ interface Hints {
   completeHint: (kind: EditKind) => void;
 }
 
-/** Past this many paths, a hint would cover more than it teaches. */
-const MAX_HINTED_PATH_COUNT = 6;
+const COVERING_HINT_DURATION_MS = 6000;
 
 function getApplicableHints(play: Play, tool: Tool, wasEmpty: boolean): Hint[] {
   if (tool === 'cue') {
@@ -28,7 +27,7 @@ function getApplicableHints(play: Play, tool: Tool, wasEmpty: boolean): Hint[] {
   if (tool === 'feed') {
     return ['placeFeed'];
   }
-  if (!wasEmpty || play.paths.length > MAX_HINTED_PATH_COUNT) {
+  if (!wasEmpty) {
     return [];
   }
   const hasPlayer = getPlayers(play).length > 0;
@@ -58,4 +57,25 @@ export function useHints(initialPlay: Play, store?: HintStore): Hints {
       }
     },
   };
+}
+
+/** A hint that covers a drawing leaves after a few seconds, and returns on another board. */
+export function useExpiringHint(
+  hint: Hint | undefined,
+  play: Play,
+): Hint | undefined {
+  const [expired, setExpired] = useState<Hint[]>([]);
+  const visibleHint = hint && !expired.includes(hint) ? hint : undefined;
+  const coversDrawing = play.paths.length > 0;
+  useEffect(() => {
+    if (visibleHint === undefined || !coversDrawing) {
+      return undefined;
+    }
+    const timer = setTimeout(
+      () => setExpired(hints => [...hints, visibleHint]),
+      COVERING_HINT_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [visibleHint, coversDrawing]);
+  return visibleHint;
 }

@@ -4,8 +4,7 @@ import type {Move, Path, Play, Shot} from 'domain/play/types';
 import {getPathColor} from 'drawing/colors';
 import {getCurveFrame, shortenCurve} from 'drawing/curveFrame';
 import {drawNumberedHandle} from 'drawing/handles';
-import {drawHalo, BALL_RADIUS_DP as ARROW_GAP_DP} from 'drawing/ball';
-import {projectRebound} from 'drawing/paths';
+import {ARROW_GAP_DP, drawBounceMark, projectRebound} from 'drawing/paths';
 import {drawMarker, MARKER_RADIUS_DP} from 'drawing/pieces';
 import {ORIGIN} from 'drawing/shapes';
 import {splitArrow} from 'drawing/shotStroke';
@@ -82,7 +81,7 @@ function draftShot(shot: Shot, options: PathDraftOptions): PathDraft {
       createSymbolSprite(
         getKey(shot, 'bounce'),
         bounceFraction === null ? null : getPointOnCurve(curve, bounceFraction),
-        () => drawHalo(ORIGIN, scale / 2),
+        () => drawBounceMark(ORIGIN, style),
       ),
       createHandleSprite(shot, options),
     ],
