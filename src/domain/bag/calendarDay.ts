@@ -6,6 +6,7 @@ import utc from 'dayjs/plugin/utc';
 dayjs.extend(utc);
 
 const DAY_FORMAT = 'YYYY-MM-DD';
+const DAY_DURATION_MS = 86_400_000;
 
 /** Returns the current day in the device's time zone. */
 export function getToday(): string {
@@ -21,8 +22,9 @@ export function addDays(day: string, dayCount: number): string {
   return dayjs.utc(day).add(dayCount, 'day').format(DAY_FORMAT);
 }
 
+/** The chart calls this for every stringing of a model, and dayjs is over ten times as slow here. */
 export function countDays(firstDay: string, lastDay: string): number {
-  return dayjs.utc(lastDay).diff(dayjs.utc(firstDay), 'day');
+  return (Date.parse(lastDay) - Date.parse(firstDay)) / DAY_DURATION_MS;
 }
 
 export function getLaterDay(first: string, second: string): string {

@@ -82,7 +82,7 @@ export const bag = {
   },
   frameForm: {
     name: 'Name',
-    namePlaceholder: 'Such as Match frame 1',
+    namePlaceholder: 'e.g. Match frame 1',
     model: 'Model',
     modelHint: 'Frames of the same model share one tension record.',
     optional: 'Optional',
@@ -96,7 +96,7 @@ export const bag = {
     mains: 'Mains',
     crosses: 'Crosses',
     mainsPlaceholder: 'String name',
-    crossesPlaceholder: 'Same as mains',
+    crossesPlaceholder: 'As mains',
     mainsTension: 'Mains tension',
     crossesTension: 'Crosses tension',
     decrease: 'Decrease %{name}',

@@ -49,7 +49,7 @@ export const LedgerRow = memo(function LedgerRowView({
           <Text variant="bodyStrong" style={styles.rowTitle}>
             {title}
           </Text>
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" style={styles.rowDay}>
             {strungOn}
           </Text>
         </View>

@@ -8,13 +8,15 @@ export const useStyles = createStylesHook(({colors}) =>
     titleRow: {
       flexDirection: 'row',
       flexWrap: 'wrap',
-      alignItems: 'baseline',
+      alignItems: 'center',
       justifyContent: 'space-between',
       columnGap: spacing.sm,
       paddingBottom: spacing.sm,
     },
     footer: {marginTop: spacing.md},
+    // The padding matches the first cell's border: the list leaves a gap after a cell 1 dp shorter.
     cell: {
+      paddingTop: 1,
       paddingHorizontal: spacing.lg,
       borderLeftWidth: 1,
       borderRightWidth: 1,
@@ -22,19 +24,24 @@ export const useStyles = createStylesHook(({colors}) =>
       backgroundColor: colors.card,
     },
     first: {
+      paddingTop: 0,
       borderTopWidth: 1,
       borderTopLeftRadius: radii.card,
       borderTopRightRadius: radii.card,
     },
     last: {
-      paddingBottom: spacing.xs,
       borderBottomWidth: 1,
       borderBottomLeftRadius: radii.card,
       borderBottomRightRadius: radii.card,
     },
     row: {paddingVertical: spacing.md},
     divided: {borderBottomWidth: 1, borderColor: colors.border},
-    rowHeader: {flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm},
+    rowHeader: {
+      flexDirection: 'row',
+      alignItems: 'flex-start',
+      gap: spacing.sm,
+    },
+    rowDay: {marginTop: 2},
     rowTitle: {flex: 1},
     bar: {
       minWidth: BAR_HEIGHT_DP,

@@ -55,7 +55,7 @@ export function SetupPanel({latest, today}: SetupPanelProps): ReactElement {
                 style={styles.tension}>
                 {latest[`${direction}Tension`]}
               </Text>
-              <Text variant="bodyStrong" color="onDark">
+              <Text variant="captionStrong" color="onDark">
                 {translate(`bag.strings.${direction}Caption`, {
                   unit: latest.unit,
                 })}

@@ -19,7 +19,10 @@ export function SpecTiles({frame}: {frame: Frame}): ReactElement | null {
   return (
     <View style={styles.row}>
       {specs.map(({name, value}) => (
-        <Card key={name} accessible style={styles.tile}>
+        <Card
+          key={name}
+          accessible
+          style={styles.tile}>
           <Text variant="label" color="textSecondary">
             {translate(`bag.spec.${name}.label`)}
           </Text>
@@ -36,7 +39,7 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   tile: {
     flexGrow: 1,
-    flexBasis: '28%',
+    minWidth: 80,
     paddingHorizontal: spacing.sm + 2,
     paddingVertical: spacing.sm,
     borderRadius: radii.field + 2,
