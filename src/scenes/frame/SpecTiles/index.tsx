@@ -19,10 +19,7 @@ export function SpecTiles({frame}: {frame: Frame}): ReactElement | null {
   return (
     <View style={styles.row}>
       {specs.map(({name, value}) => (
-        <Card
-          key={name}
-          accessible
-          style={styles.tile}>
+        <Card key={name} accessible style={styles.tile}>
           <Text variant="label" color="textSecondary">
             {translate(`bag.spec.${name}.label`)}
           </Text>
