@@ -21,15 +21,17 @@ function renderShape(shape: Shape, index: number): ReactElement {
       </Text>
     );
   }
+  // On iOS an element keeps its last dash and width when the prop is removed, and Android throws
+  // on an empty dash. A solid shape therefore never reuses a dashed shape's element.
   return (
     <Path
-      key={index}
+      key={shape.dash ? `dashed-${index}` : index}
       d={shape.d}
       fill={shape.fill ?? 'none'}
       fillOpacity={alpha}
       stroke={shape.stroke}
       strokeOpacity={alpha}
-      strokeWidth={shape.strokeWidth}
+      strokeWidth={shape.strokeWidth ?? 1}
       strokeDasharray={shape.dash}
       strokeLinecap="round"
       strokeLinejoin="round"
