@@ -62,7 +62,7 @@ async function drawIFormation({page, board, locate, waitForPaths}: Session) {
   const shots = getShots(await waitForPaths(7));
   await board.addCue(getPathPointAt(shots[0], 0.25), 'Serve down the T');
   await getButton(page, 'Next shot').tap();
-  await board.addCue(locate(4, 5), 'Go right on the bounce');
+  await board.addCue(locate(2.4, 1.8), 'Go right on the bounce');
   await getButton(page, 'Stop').tap();
 }
 

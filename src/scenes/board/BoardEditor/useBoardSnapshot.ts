@@ -1,4 +1,5 @@
 import {useMemo} from 'react';
+import {collapseCrowdedCues} from 'drawing/cueCrowding';
 import {layOutCues} from 'drawing/cueLayout';
 import {fitViewport, type Rect, type Size} from 'drawing/viewport';
 import type {BoardSnapshot} from '../gestures/snapshot';
@@ -20,9 +21,13 @@ export function useBoardSnapshot(
     () => applyZoom(fittedViewport, zoom),
     [fittedViewport, zoom],
   );
-  const cueLayouts = useMemo(
+  const fullCueLayouts = useMemo(
     () => layOutCues(play, viewport),
     [play, viewport],
+  );
+  const cueLayouts = useMemo(
+    () => collapseCrowdedCues(play, fullCueLayouts, focus),
+    [play, fullCueLayouts, focus],
   );
   return useMemo(
     () => ({
