@@ -43,7 +43,7 @@ export function useDraft(): DraftView {
 
   const showDraft = useCallback(
     (edit: EditDrag | null) => {
-      if (edit === null) {
+      if (edit === null || edit.result.play === edit.snapshot.play) {
         // The geometry stays, so that the draft leaves in the same commit as the edit appears.
         contentKey.current = null;
         setContent(null);
