@@ -32,14 +32,14 @@ export function collapseCrowdedCues(
     const order = findCue(play, cueId)?.timing?.order ?? activeOrder;
     return cueId === selectedId ? -1 : Math.abs(order - activeOrder);
   };
-  const labelled: CueLayout[] = [];
+  const labeled: CueLayout[] = [];
   const collapsed: CueLayout[] = [];
   for (const layout of [...layouts].sort((a, b) => getRank(a) - getRank(b))) {
     const {dot, lines} = layout;
     if (
       lines.length === 0 ||
-      labelled.length === MAX_CROWDED_LABEL_COUNT ||
-      isCovered(layout, labelled)
+      labeled.length === MAX_CROWDED_LABEL_COUNT ||
+      isCovered(layout, labeled)
     ) {
       collapsed.push({
         ...layout,
@@ -47,8 +47,8 @@ export function collapseCrowdedCues(
         box: {...dot, width: 0, height: 0},
       });
     } else {
-      labelled.push(layout);
+      labeled.push(layout);
     }
   }
-  return [...collapsed, ...labelled];
+  return [...collapsed, ...labeled];
 }

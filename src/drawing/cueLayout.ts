@@ -7,6 +7,7 @@ import {
   getCueWindow,
   type CueWindow,
 } from 'domain/playback/cueWindow';
+import {getMotionObstacles, getObstaclesDuring} from './cueMotionObstacles';
 import {getCueObstacles, OBSTACLE_WEIGHTS} from './cueObstacles';
 import {findBestBox} from './cuePlacement';
 import {measureBlockHeight} from './text/drawText';
@@ -19,6 +20,7 @@ import {
   type TextBlock,
 } from './text/wrapText';
 import {
+  containsPoint,
   getSymbolScale,
   inflateRect,
   projectPoint,
@@ -64,8 +66,15 @@ function wrapLabel(
   return fitText(text, {maxWidth, maxLineCount: 2, fontSizes});
 }
 
-/** Places every cue's label. The result does not depend on time, so labels never jump in playback. */
-export function layOutCues(play: Play, viewport: Viewport): CueLayout[] {
+/**
+ * Places every cue's label. The result does not depend on time, so labels never jump in playback.
+ * A cue whose dot is in `visibleArea`, the part of a zoomed surface on screen, has its label there.
+ */
+export function layOutCues(
+  play: Play,
+  viewport: Viewport,
+  visibleArea: Rect = viewport.surface,
+): CueLayout[] {
   const cues = getCues(play);
   if (cues.length === 0) {
     return [];
@@ -74,13 +83,17 @@ export function layOutCues(play: Play, viewport: Viewport): CueLayout[] {
     FONT_SIZE * Math.max(MIN_FONT_SCALE, getSymbolScale(viewport));
   const paddingX = 2 * PADDING_EMS.x * fontSize;
   const paddingY = 2 * PADDING_EMS.y * fontSize;
-  const bounds = inflateRect(viewport.surface, -SURFACE_MARGIN_DP);
   const fixedObstacles = getCueObstacles(play, viewport);
+  const motionObstacles = getMotionObstacles(play, viewport);
   const steps = getSteps(play);
   const labels: {rect: Rect; window: CueWindow | null}[] = [];
 
   return cues.map(cue => {
     const dot = projectPoint(viewport, cue);
+    const bounds = inflateRect(
+      containsPoint(visibleArea, dot) ? visibleArea : viewport.surface,
+      -SURFACE_MARGIN_DP,
+    );
     const block = wrapLabel(cue.label, fontSize, bounds.width - paddingX);
     if (block.lines.length === 0) {
       return {cueId: cue.id, dot, box: {...dot, width: 0, height: 0}, ...block};
@@ -96,7 +109,10 @@ export function layOutCues(play: Play, viewport: Viewport): CueLayout[] {
         ? OBSTACLE_WEIGHTS.concurrentLabel
         : OBSTACLE_WEIGHTS.label,
     }));
-    const box = findBestBox(dot, size, bounds, labelObstacles, fixedObstacles);
+    const box = findBestBox(dot, size, bounds, labelObstacles, [
+      ...fixedObstacles,
+      ...getObstaclesDuring(motionObstacles, window),
+    ]);
     labels.unshift({rect: inflateRect(box, LABEL_SPACING_DP), window});
     return {cueId: cue.id, dot, box, ...block};
   });

@@ -26,7 +26,9 @@ export const OBSTACLE_WEIGHTS = {
   concurrentLabel: 60,
   label: 8,
   cueDot: 30,
-  token: 10,
+  token: 30,
+  /** The ball or a player that passes while the cue is visible. */
+  motion: 3,
   mark: 2,
   stroke: 0.6,
 } as const;

@@ -80,10 +80,10 @@ export function findBestBox(
   size: Size,
   bounds: Rect,
   labels: Obstacle[],
-  fixedObstacles: Obstacle[],
+  otherObstacles: Obstacle[],
 ): Rect {
   // Heavy obstacles go first, so that a bad candidate is rejected early.
-  const obstacles = [...labels, ...fixedObstacles];
+  const obstacles = [...labels, ...otherObstacles];
   let best = {box: {...dot, ...size}, cost: Infinity};
   for (const leaderLength of LEADER_LENGTHS_DP) {
     const leaderCost = leaderLength * COST_PER_LEADER_DP;

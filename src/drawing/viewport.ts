@@ -103,3 +103,12 @@ export function isOverlapping(a: Rect, b: Rect): boolean {
     b.y < a.y + a.height
   );
 }
+
+export function containsPoint(rect: Rect, {x, y}: Point): boolean {
+  return (
+    x >= rect.x &&
+    x <= rect.x + rect.width &&
+    y >= rect.y &&
+    y <= rect.y + rect.height
+  );
+}

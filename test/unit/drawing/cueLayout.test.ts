@@ -1,13 +1,18 @@
 import fc from 'fast-check';
 import {interpolatePoint} from 'domain/geometry';
+import {buildPatternPlay, PATTERNS} from 'domain/patterns';
 import {addCue} from 'domain/play/edits';
 import {MAX_CUE_LENGTH} from 'domain/play/limits';
-import {getPlayers} from 'domain/play/records';
+import {getPathPointAt} from 'domain/play/pathProgress';
+import {getPlayers, getShots} from 'domain/play/records';
 import type {Play} from 'domain/play/types';
+import {buildTimeline, getPlayStateAt} from 'domain/playback/timeline';
 import {layOutCues} from 'drawing/cueLayout';
+import {getFractions} from 'drawing/curveFrame';
 import {getPathHandles, HANDLE_RADIUS_DP} from 'drawing/handles';
 import {TOKEN_RADII_DP} from 'drawing/pieces';
 import {
+  containsPoint,
   fitViewport,
   getNearestPointInRect,
   getSquareAround,
@@ -37,6 +42,24 @@ function findOverlappingPairs(play: Play) {
   return boxes.flatMap((box, index) =>
     boxes.slice(index + 1).filter(other => isOverlapping(box, other)),
   );
+}
+
+/** Returns the texts of the visible labels that the ball or a player's center enters in playback. */
+function findCrossedLabels(play: Play, mover: 'ball' | 'player'): string[] {
+  const timeline = buildTimeline(play);
+  const states = getFractions(200).map(fraction =>
+    getPlayStateAt(timeline, fraction * timeline.durationMs),
+  );
+  return layOutCues(play, PHONE_VIEWPORT)
+    .filter(({cueId, box}) =>
+      states
+        .filter(({cueOpacities}) => cueOpacities[cueId] === 1)
+        .flatMap(({ball, players}) =>
+          mover === 'ball' ? (ball?.position ?? []) : Object.values(players),
+        )
+        .some(point => containsPoint(box, projectPoint(PHONE_VIEWPORT, point))),
+    )
+    .map(({lines}) => lines.join(' '));
 }
 
 test('a short cue takes one line', () => {
@@ -107,6 +130,51 @@ test('a label anywhere in a rally keeps clear of players, handles and cue dots',
             isOverlapping(box, obstacle),
           ),
       );
+    }),
+  );
+});
+
+test('no player of a pattern runs under a visible label', () => {
+  expect(
+    PATTERNS.flatMap(pattern =>
+      findCrossedLabels(buildPatternPlay(pattern), 'player'),
+    ),
+  ).toEqual([]);
+});
+
+test('the ball does not fly over the label of a cue pinned to its shot', () => {
+  const rally = createRallyPlay();
+  const cued = getShots(rally).flatMap(shot =>
+    getFractions(10).map(fraction =>
+      addCue(rally, {
+        text: 'Watch the ball',
+        position: getPathPointAt(shot, fraction),
+        pathId: shot.id,
+      }),
+    ),
+  );
+  expect(cued.flatMap(play => findCrossedLabels(play, 'ball'))).not.toContain(
+    'Watch the ball',
+  );
+});
+
+test('on a zoomed court, a visible dot has its label in view', () => {
+  const visibleArea = PHONE_VIEWPORT.surface;
+  const zoomed = {
+    ...PHONE_VIEWPORT,
+    surface: {
+      x: -visibleArea.width,
+      y: -visibleArea.height,
+      width: 3 * visibleArea.width,
+      height: 3 * visibleArea.height,
+    },
+  };
+  fc.assert(
+    fc.property(positionArbitrary, position => {
+      const play = addCue(createEmptyPlay(), {text: LONG_TEXT, position});
+      const [{dot, box}] = layOutCues(play, zoomed, visibleArea);
+      fc.pre(containsPoint(visibleArea, dot));
+      return isInside(box, visibleArea);
     }),
   );
 });
