@@ -1,7 +1,8 @@
-import {useEffect, type ReactElement} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {Icon} from 'components/Icon';
 import {Text} from 'components/Text';
+import {useAnnouncement} from 'components/useAnnouncement';
 import {createStylesHook, radii, spacing} from 'theme';
 
 interface ResultHeadingProps {
@@ -14,9 +15,7 @@ export function ResultHeading({
   details,
 }: ResultHeadingProps): ReactElement {
   const styles = useStyles();
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
   return (
     <View style={styles.row}>
       <View style={styles.checkCircle}>

@@ -1,9 +1,10 @@
-import {useEffect, type ReactElement, type ReactNode} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {Icon, type IconName} from 'components/Icon';
 import {Text} from 'components/Text';
+import {useAnnouncement} from 'components/useAnnouncement';
 import {translate} from 'i18n';
 import {useStyles} from './styles';
 
@@ -54,9 +55,7 @@ export function FailureCard({
   onRetry,
 }: MessageCardProps & {onRetry: () => void}): ReactElement {
   const styles = useStyles();
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-  }, [title, message]);
+  useAnnouncement(`${title}. ${message}`);
   return (
     <Card role="alert" style={[styles.row, styles.failure]}>
       <View style={[styles.circle, styles.failureCircle]}>
