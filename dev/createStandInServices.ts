@@ -5,11 +5,11 @@ import {createHaptics} from './standIns/haptics';
 import {createKeyValueStore} from './standIns/keyValueStore';
 import {createMediaStandIns} from './standIns/mediaStandIns';
 import {createPlatformStandIns} from './standIns/platformStandIns';
-import {createFakeShareApi, SHARE_API_BEHAVIOURS} from './standIns/shareApi';
+import {createFakeShareApi, SHARE_API_BEHAVIORS} from './standIns/shareApi';
 
 /** `query` selects each stand-in's behaviour; docs/development.md lists the parameters. */
 export function createStandInServices(query: URLSearchParams): Services {
-  const shareBehaviour = SHARE_API_BEHAVIOURS.find(
+  const shareBehavior = SHARE_API_BEHAVIORS.find(
     name => name === query.get('share'),
   );
   return {
@@ -18,8 +18,8 @@ export function createStandInServices(query: URLSearchParams): Services {
     DatePicker,
     haptics: createHaptics(),
     keyValueStore: createKeyValueStore(),
-    shareApi: shareBehaviour
-      ? createFakeShareApi(shareBehaviour)
+    shareApi: shareBehavior
+      ? createFakeShareApi(shareBehavior)
       : createHttpShareApi({apiUrl: location.origin, linkUrl: location.origin}),
   };
 }

@@ -22,19 +22,19 @@ interface Session {
 /** The delay for each frame of `?export=slow`, which leaves time to watch and cancel an export. */
 const SLOW_FRAME_DELAY_MS = 300;
 
-/** Writes real GIF and MP4 files. `behaviour` can be `slow` or `interrupted`. */
+/** Writes real GIF and MP4 files. `behavior` can be `slow` or `interrupted`. */
 export class BrowserMediaExporter implements MediaExporter {
   private session: Session | null = null;
-  private isCancelled = false;
+  private isCanceled = false;
   private runningStep: Promise<void> = Promise.resolve();
 
   constructor(
     private readonly fileSystem: BrowserFileSystem,
-    private readonly behaviour: string | null,
+    private readonly behavior: string | null,
   ) {}
 
   beginExport(options: ExportOptions): Promise<void> {
-    this.isCancelled = false;
+    this.isCanceled = false;
     return (this.runningStep = this.openSession(options));
   }
 
@@ -47,7 +47,7 @@ export class BrowserMediaExporter implements MediaExporter {
   }
 
   async cancelExport(): Promise<void> {
-    this.isCancelled = true;
+    this.isCanceled = true;
     await Promise.allSettled([this.runningStep]);
     await this.session?.encoder.cancel();
     this.session = null;
@@ -78,11 +78,11 @@ export class BrowserMediaExporter implements MediaExporter {
       const {renderer, encoder} = this.getSession();
       renderer.drawFrame(frame);
       await encoder.appendFrame(frame.repeatCount);
-      if (this.behaviour === 'slow') {
+      if (this.behavior === 'slow') {
         await new Promise(resolve => setTimeout(resolve, SLOW_FRAME_DELAY_MS));
       }
     }
-    if (this.behaviour === 'interrupted') {
+    if (this.behavior === 'interrupted') {
       throw new ServiceError('interrupted', 'Simulated interruption.');
     }
   }
@@ -95,7 +95,7 @@ export class BrowserMediaExporter implements MediaExporter {
   }
 
   private getSession(): Session {
-    if (this.isCancelled || this.session === null) {
+    if (this.isCanceled || this.session === null) {
       throw new ServiceError('cancelled', 'No export is running.');
     }
     return this.session;

@@ -5,16 +5,16 @@ import {ServiceError} from 'services/ServiceError';
 import type {ShareApi, SharedPlay} from 'services/ShareApi';
 import {serverHost} from '../../app.json';
 
-export const SHARE_API_BEHAVIOURS = [
+export const SHARE_API_BEHAVIORS = [
   'ok',
   'slow',
   'timeout',
   'fail',
   'notFound',
 ] as const;
-export type ShareApiBehaviour = (typeof SHARE_API_BEHAVIOURS)[number];
+export type ShareApiBehavior = (typeof SHARE_API_BEHAVIORS)[number];
 
-const DELAY_MS: Record<ShareApiBehaviour, number> = {
+const DELAY_MS: Record<ShareApiBehavior, number> = {
   ok: 0,
   slow: 3000,
   timeout: REQUEST_TIMEOUT_MS,
@@ -28,13 +28,13 @@ const createShareId = customAlphabet(
 );
 
 /** Keeps shares in memory. With `notFound`, shares are created but cannot be read. */
-export function createFakeShareApi(behaviour: ShareApiBehaviour): ShareApi {
+export function createFakeShareApi(behavior: ShareApiBehavior): ShareApi {
   const shares = new Map<string, SharedPlay>();
 
   async function simulateRequest(): Promise<void> {
-    await new Promise(resolve => setTimeout(resolve, DELAY_MS[behaviour]));
-    if (behaviour === 'timeout' || behaviour === 'fail') {
-      throw new ServiceError('unavailable', `Behaviour is ${behaviour}.`);
+    await new Promise(resolve => setTimeout(resolve, DELAY_MS[behavior]));
+    if (behavior === 'timeout' || behavior === 'fail') {
+      throw new ServiceError('unavailable', `Behavior is ${behavior}.`);
     }
   }
 
@@ -53,7 +53,7 @@ export function createFakeShareApi(behaviour: ShareApiBehaviour): ShareApi {
     async getShare(shareId) {
       await simulateRequest();
       const share = shares.get(shareId);
-      if (share === undefined || behaviour === 'notFound') {
+      if (share === undefined || behavior === 'notFound') {
         throw new ServiceError('notFound', `No share has shareId ${shareId}.`);
       }
       return share;
