@@ -1,3 +1,4 @@
+import {getSide} from '../../court';
 import {createId} from '../../createId';
 import type {Point} from '../../geometry';
 import {findIncomingShot, isHitterInReach} from '../ball';
@@ -10,7 +11,7 @@ import {
   refitPath,
 } from '../pathShape';
 import {getPositionAfter, getStancePoint} from '../positions';
-import {findMove, findPiece} from '../records';
+import {findMove, findPiece, findShot, getShots} from '../records';
 import type {Move, Play, Player, Shot} from '../types';
 import {replacePath} from './changeRecords';
 
@@ -66,4 +67,31 @@ export function bringHitterToBall(play: Play, shot: Shot): Play {
   const origin = getPositionAfter(play, hitter, order - 1);
   const stance = getStancePoint(play.sport, shot.start, origin);
   return aimMove(play, hitter, order, stance);
+}
+
+/** Returns whether the hitter of `shot` reaches the ball without a move in the step before it. */
+function isHitterWaitingAtBall(play: Play, shot: Shot): boolean {
+  return (
+    !findMove(play, shot.fromPieceId, shot.order - 1) &&
+    isHitterInReach(play, shot)
+  );
+}
+
+/**
+ * Returns a draft in which each hitter who waited at the ball in `original`, and whom a change to
+ * an earlier step has taken elsewhere on that side, runs back to it.
+ */
+export function returnHittersToBall(original: Play, draft: Play): Play {
+  return getShots(draft).reduce((play, shot) => {
+    const originalShot = findShot(original, shot.id);
+    const hitter = findPiece(play, shot.fromPieceId);
+    const canReturn =
+      hitter !== undefined &&
+      originalShot?.fromPieceId === hitter.id &&
+      isHitterWaitingAtBall(original, originalShot) &&
+      !findMove(play, hitter.id, shot.order - 1) &&
+      getSide(getPositionAfter(play, hitter, shot.order - 1)) ===
+        getSide(shot.start);
+    return canReturn ? bringHitterToBall(play, shot) : play;
+  }, draft);
 }

@@ -11,6 +11,7 @@ import {findPiece} from '../records';
 import {findServiceBox} from '../serves';
 import type {Play, Shot} from '../types';
 import {isInZone} from '../zones';
+import {returnHittersToBall} from './automaticMoves';
 
 /** Applies `updateShot` to each shot of `draft` that also exists in `original`. */
 function mapExistingShots(
@@ -95,7 +96,8 @@ function keepBouncesIn(original: Play, draft: Play): Play {
 
 /** Finishes every edit: returns the normalized `draft`, or `original` itself when nothing differs. */
 export function commitEdit(original: Play, draft: Play): Play {
-  const normalized = normalizePlay(moveFeedsWithHolders(original, draft));
+  const withHitters = returnHittersToBall(original, draft);
+  const normalized = normalizePlay(moveFeedsWithHolders(original, withHitters));
   const edited = keepBouncesIn(original, normalized);
   return isDeepEqual(original, edited) ? original : edited;
 }

@@ -2,14 +2,15 @@ import {getSide, type Side} from '../../court';
 import {createId} from '../../createId';
 import type {Point} from '../../geometry';
 import {normalizeTextLine} from '../../text';
-import {isHitterInReach} from '../ball';
+import {findIncomingShot} from '../ball';
 import {normalizePoint} from '../coordinates';
 import {MAX_LABEL_LENGTH} from '../limits';
 import {assertCapacity} from '../PlayLimitError';
+import {isWithinReach} from '../positions';
 import {canHoldBall, findPiece, getPlayers, getShots} from '../records';
 import type {EquipmentKind, PendingFeed, Piece, Play, Player} from '../types';
 import {bringHitterToBall} from './automaticMoves';
-import {getTopZ, removePaths, replacePiece} from './changeRecords';
+import {getTopZ, removePaths, replacePath, replacePiece} from './changeRecords';
 import {commitEdit} from './commitEdit';
 
 export interface NewPiece {
@@ -48,7 +49,26 @@ function getOpeningFeed(play: Play): PendingFeed | null {
     : null;
 }
 
-/** Drops a player or equipment. A player's team follows the side of the net. */
+/** Gives `player` the shots on their side that have no hitter, except feeds beyond their reach. */
+function assignUnownedShots(play: Play, player: Player): Play {
+  return getShots(play)
+    .filter(
+      shot =>
+        shot.fromPieceId === null &&
+        (findIncomingShot(play, shot)
+          ? getSide(shot.start) === getSide(player)
+          : isWithinReach(play.sport, player, shot.start)),
+    )
+    .reduce((draft, shot) => {
+      const assigned = {...shot, fromPieceId: player.id};
+      return bringHitterToBall(replacePath(draft, assigned), assigned);
+    }, play);
+}
+
+/**
+ * Drops a player or equipment. A player's team follows the side of the net, and they take over the
+ * shots there that nobody hits.
+ */
 export function addPiece(
   play: Play,
   {kind, position, id = createId()}: NewPiece,
@@ -61,7 +81,9 @@ export function addPiece(
     kind === 'player'
       ? {...fields, kind, team, label: getDefaultLabel(play, team)}
       : {...fields, kind, team: 'none', label: ''};
-  const draft = {...play, pieces: [...play.pieces, piece]};
+  const withPiece = {...play, pieces: [...play.pieces, piece]};
+  const draft =
+    piece.kind === 'player' ? assignUnownedShots(withPiece, piece) : withPiece;
   const pendingFeed = play.pieces.some(canHoldBall)
     ? play.pendingFeed
     : (play.pendingFeed ?? getOpeningFeed(draft));
@@ -84,13 +106,7 @@ export function movePiece(play: Play, pieceId: string, position: Point): Play {
     play,
     changesTeam ? assignTeam(play, moved, getSide(moved)) : moved,
   );
-  const reachedShots = getShots(play).filter(
-    shot =>
-      shot.fromPieceId === pieceId &&
-      getSide(shot.start) === getSide(moved) &&
-      isHitterInReach(play, shot),
-  );
-  return commitEdit(play, reachedShots.reduce(bringHitterToBall, draft));
+  return commitEdit(play, draft);
 }
 
 /** A blank `label` is ignored: a token is identified by its label. */

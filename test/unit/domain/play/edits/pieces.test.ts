@@ -69,6 +69,36 @@ describe('a player', () => {
   });
 });
 
+describe('a player dropped after the shots were drawn', () => {
+  const withoutB = deletePiece(createRallyPlay(), 'player-b');
+  const withoutA = deletePiece(createRallyPlay(), 'player-a');
+
+  test('runs to hit the replies on their side that have no hitter', () => {
+    const play = addPlayers(withoutB, {receiver: [2, -12]});
+
+    expect(getShot(play, 'shot-2').fromPieceId).toBe('receiver');
+    expect(isHitterInReach(play, getShot(play, 'shot-2'))).toBe(true);
+  });
+
+  test('takes no shot on the other side', () => {
+    const play = addPlayers(withoutB, {partner: [-2, 4]});
+
+    expect(getShot(play, 'shot-2').fromPieceId).toBeNull();
+  });
+
+  test('takes a feed within reach', () => {
+    const play = addPlayers(withoutA, {server: [1, 12.5]});
+
+    expect(getShot(play, 'shot-1').fromPieceId).toBe('server');
+  });
+
+  test('leaves a feed beyond reach', () => {
+    const play = addPlayers(withoutA, {volleyer: [-2, 4]});
+
+    expect(getShot(play, 'shot-1').fromPieceId).toBeNull();
+  });
+});
+
 describe('moving the start of a player', () => {
   test('moves the start of their first move and of their serve', () => {
     const position = createPoint(3, 12.6);
