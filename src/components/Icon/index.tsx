@@ -1,5 +1,5 @@
 import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
-import type {ComponentProps, ReactElement} from 'react';
+import {memo, type ComponentProps} from 'react';
 import {useTheme, type ColorName} from 'theme';
 
 export type IconName = ComponentProps<typeof MaterialDesignIcons>['name'];
@@ -11,11 +11,7 @@ interface IconProps {
 }
 
 /** Decorative: the control that contains it carries the accessible name. */
-export function Icon({
-  name,
-  size = 24,
-  color = 'text',
-}: IconProps): ReactElement {
+export const Icon = memo(({name, size = 24, color = 'text'}: IconProps) => {
   const {colors} = useTheme();
   return (
     <MaterialDesignIcons
@@ -25,4 +21,4 @@ export function Icon({
       color={colors[color]}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon, type IconName} from 'components/Icon';
 import {Text} from 'components/Text';
@@ -24,7 +24,7 @@ interface TagProps {
   icon?: IconName;
 }
 
-export function Tag({label, tone = 'neutral', icon}: TagProps): ReactElement {
+export const Tag = memo(({label, tone = 'neutral', icon}: TagProps) => {
   const {colors} = useTheme();
   const {fill, content} = TONE_COLORS[tone];
   return (
@@ -38,7 +38,7 @@ export function Tag({label, tone = 'neutral', icon}: TagProps): ReactElement {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tag: {

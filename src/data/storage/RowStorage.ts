@@ -1,17 +1,15 @@
-import {summarizePlay, type PlaySummary} from 'data/plays/playSummary';
 import {DEFAULT_SETTINGS} from 'data/settings/settingsSchema';
 import type {KeyValueStore} from 'services/KeyValueStore';
 import {getRowChanges} from './getRowChanges';
+import {loadSummaries} from './loadSummaries';
 import type {PersistedState} from './persistedState';
-import {getRowIds, getRowKey, type RowTable} from './rowFormat';
+import {getRowIds, type RowTable} from './rowFormat';
 import {RowReader} from './RowReader';
 import {
   frameTable,
   narrationTable,
-  playTable,
   SETTINGS_ROW_ID,
   settingsTable,
-  summaryTable,
 } from './rowTables';
 import {RowWriter} from './RowWriter';
 
@@ -51,13 +49,14 @@ export class RowStorage {
 
   /** Reads everything except the plays themselves. Rejects on a storage error or a newer format. */
   async loadState(): Promise<PersistedState> {
-    const keys = await this.store.getAllKeys();
+    const {store, reader, writer} = this;
+    const keys = await store.getAllKeys();
     const readTable = <Value>(
       table: RowTable<Value>,
     ): Promise<Record<string, Value>> =>
-      this.reader.readRows(table, getRowIds(table, keys));
+      reader.readRows(table, getRowIds(table, keys));
     const [summaries, bag, narrations, settings] = await Promise.all([
-      this.loadSummaries(getRowIds(playTable, keys)),
+      loadSummaries({store, reader, writer}, keys),
       readTable(frameTable),
       readTable(narrationTable),
       readTable(settingsTable),
@@ -91,24 +90,6 @@ export class RowStorage {
       })),
     );
     this.updateStatus({corruptKeys: []});
-  }
-
-  private async loadSummaries(
-    playIds: string[],
-  ): Promise<Record<string, PlaySummary>> {
-    const summaries = await this.reader.readRows(summaryTable, playIds);
-    const idsWithoutSummary = playIds.filter(id => summaries[id] === undefined);
-    const plays = await this.reader.readRows(playTable, idsWithoutSummary);
-    this.writer.enqueue(
-      Object.entries(plays).map(([id, play]) => {
-        summaries[id] = summarizePlay(play);
-        return {
-          recordKey: getRowKey(playTable, id),
-          rows: {[getRowKey(summaryTable, id)]: summaries[id]},
-        };
-      }),
-    );
-    return summaries;
   }
 
   private updateStatus(change: Partial<StorageStatus>): void {

@@ -22,6 +22,17 @@ export const summaryTable: RowTable<PlaySummary> = {
   },
 };
 
+export const summaryPageTable: RowTable<PlaySummary[]> = {
+  name: 'summaryPage',
+  isDerived: true,
+  parse: value => {
+    if (!Array.isArray(value) || !value.every(isPlaySummary)) {
+      throw new Error('Row value is not an array of PlaySummary.');
+    }
+    return value;
+  },
+};
+
 export const frameTable: RowTable<FrameRecord> = {
   name: 'frame',
   parse: value => frameRecordSchema.parse(value),

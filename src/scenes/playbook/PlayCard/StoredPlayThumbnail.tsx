@@ -1,36 +1,38 @@
-import {useEffect, useState, type ReactElement} from 'react';
-import {CourtThumbnail} from 'components/CourtThumbnail';
+import {startTransition, useEffect, useState, type ReactElement} from 'react';
+import {View} from 'react-native';
+import {PlayThumbnail} from 'components/PlayThumbnail';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
-import {readPlays, selectOpenPlay, type PlaySummary} from 'data/plays';
+import {readPlays} from 'data/plays';
 import type {Play} from 'domain/play/types';
+import {THUMBNAIL_WIDTH_DP, useStyles} from './styles';
 
-interface StoredPlayThumbnailProps {
-  summary: PlaySummary;
-  width: number;
-}
-
-/** Shows the empty court until the play has been read. */
-export function StoredPlayThumbnail({
-  summary: {id, sport},
-  width,
-}: StoredPlayThumbnailProps): ReactElement {
+/** Shows a blank tile until the play has been read. */
+export function StoredPlayThumbnail({playId}: {playId: string}): ReactElement {
+  const styles = useStyles();
   const dispatch = useAppDispatch();
-  const openPlay = useAppSelector(state => selectOpenPlay(state, id));
-  const [storedPlay, setStoredPlay] = useState<Play>();
+  const updatedAtMs = useAppSelector(
+    state => state.plays.summaries[playId]?.updatedAtMs,
+  );
+  const [play, setPlay] = useState<Play>();
 
   useEffect(() => {
     let isCurrent = true;
-    dispatch(readPlays([id])).then(
-      plays => isCurrent && setStoredPlay(plays.get(id)),
-      // The court stays empty; opening the play reports the error.
+    dispatch(readPlays([playId])).then(
+      plays => isCurrent && startTransition(() => setPlay(plays.get(playId))),
+      // The tile stays blank; opening the play reports the error.
       () => undefined,
     );
     return () => {
       isCurrent = false;
     };
-  }, [dispatch, id]);
+  }, [dispatch, playId, updatedAtMs]);
 
-  // The list reuses this component for other plays.
-  const play = openPlay ?? (storedPlay?.id === id ? storedPlay : undefined);
-  return <CourtThumbnail sport={sport} width={width} play={play} />;
+  // When the list reuses this card, the previous play is hidden, which is cheaper than unmounting it.
+  return (
+    <View style={styles.thumbnail}>
+      <View style={play?.id !== playId && styles.hidden}>
+        {play && <PlayThumbnail play={play} width={THUMBNAIL_WIDTH_DP} />}
+      </View>
+    </View>
+  );
 }

@@ -1,10 +1,7 @@
-import {memo, useEffect, useRef, type ReactElement} from 'react';
+import {memo} from 'react';
 import {View} from 'react-native';
-import Swipeable, {
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {Card} from 'components/Card';
-import {Icon} from 'components/Icon';
 import {IconButton} from 'components/IconButton';
 import {useOpenOverlay} from 'components/Overlay';
 import {Tag} from 'components/Tag';
@@ -12,34 +9,18 @@ import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import type {PlaySummary} from 'data/plays';
 import {translate} from 'i18n';
+import {renderDeleteAction} from './DeleteAction';
 import {PlayActionsSheet} from './PlayActionsSheet';
 import {StoredPlayThumbnail} from './StoredPlayThumbnail';
-import {THUMBNAIL_WIDTH_DP, useStyles} from './styles';
+import {useStyles} from './styles';
 import {usePlayActions} from './usePlayActions';
-
-const DELETE_SWIPE_DISTANCE_DP = 110;
+import {useSwipeToDelete} from './useSwipeToDelete';
 
 interface PlayCardProps {
   summary: PlaySummary;
   updatedTime: string;
   isActive: boolean;
   onSelect: (playId: string) => void;
-}
-
-function DeleteAction(): ReactElement {
-  const styles = useStyles();
-  return (
-    <View aria-hidden style={styles.deleteAction}>
-      <Icon name="trash-can-outline" color="onDanger" />
-      <Text variant="bodyStrong" color="onDanger">
-        {translate('common.delete')}
-      </Text>
-    </View>
-  );
-}
-
-function renderDeleteAction(): ReactElement {
-  return <DeleteAction />;
 }
 
 function getTagLabels({
@@ -66,27 +47,17 @@ export const PlayCard = memo(function PlayCardView({
   const styles = useStyles();
   const openOverlay = useOpenOverlay();
   const {deleteWithUndo} = usePlayActions(summary);
-  const swipeableRef = useRef<SwipeableMethods>(null);
-  const isSwiping = useRef(false);
+  const {swipeableProps, isSwiping} = useSwipeToDelete(
+    summary.id,
+    deleteWithUndo,
+  );
   const {id, title, situation} = summary;
   const tagLabels = getTagLabels(summary);
 
-  // The list reuses a swiped card for another play.
-  useEffect(() => {
-    if (isSwiping.current) {
-      isSwiping.current = false;
-      swipeableRef.current?.reset();
-    }
-  }, [id]);
-
   return (
     <Swipeable
-      ref={swipeableRef}
+      {...swipeableProps}
       renderRightActions={renderDeleteAction}
-      rightThreshold={DELETE_SWIPE_DISTANCE_DP}
-      onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
-      onSwipeableClose={() => (isSwiping.current = false)}
-      onSwipeableWillOpen={deleteWithUndo}
       containerStyle={styles.cell}>
       <Card style={isActive && styles.activeCard}>
         <Touchable
@@ -94,11 +65,9 @@ export const PlayCard = memo(function PlayCardView({
           label={[title, situation, ...tagLabels, updatedTime]
             .filter(Boolean)
             .join(', ')}
-          onPress={() => !isSwiping.current && onSelect(id)}
+          onPress={() => !isSwiping() && onSelect(id)}
           style={[styles.body, isActive && styles.activeBody]}>
-          <View style={styles.thumbnail}>
-            <StoredPlayThumbnail summary={summary} width={THUMBNAIL_WIDTH_DP} />
-          </View>
+          <StoredPlayThumbnail playId={id} />
           <View style={styles.texts}>
             <Text variant="subheading" numberOfLines={2} style={styles.title}>
               {title}

@@ -23,7 +23,10 @@ export const useStyles = createStylesHook(({colors}) =>
     thumbnail: {
       width: THUMBNAIL_WIDTH_DP,
       height: THUMBNAIL_WIDTH_DP / SURFACE_ASPECT_RATIO,
+      borderRadius: spacing.sm,
+      backgroundColor: colors.control,
     },
+    hidden: {opacity: 0},
     texts: {flex: 1},
     title: {marginRight: 28},
     details: {flexDirection: 'row', gap: spacing.xs},
