@@ -16,11 +16,7 @@ export const useStyles = createStylesHook(({colors}) =>
     sideControls: {width: 380, justifyContent: 'center'},
     stage: {flex: 1, minHeight: 160},
     centered: {
-      position: 'absolute',
-      top: 0,
-      right: 0,
-      bottom: 0,
-      left: 0,
+      ...StyleSheet.absoluteFill,
       alignItems: 'center',
       justifyContent: 'center',
     },
@@ -42,7 +38,14 @@ export const useStyles = createStylesHook(({colors}) =>
       padding: spacing.md,
     },
     row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+    wrappingRow: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      gap: spacing.sm,
+    },
     fill: {flex: 1},
+    grow: {flexGrow: 1, flexShrink: 1},
     listenButton: {width: 56, height: 56, backgroundColor: colors.selection},
     message: {
       flex: 1,

@@ -6,6 +6,7 @@ import {translate} from 'i18n';
 import {SpeedControl} from 'scenes/share/SpeedControl';
 import {useStyles} from '../styles';
 import type {NarrationViewModel} from '../useNarrationViewModel';
+import {PairedButton} from './PairedButton';
 
 export function ReadyControls({
   viewModel,
@@ -25,22 +26,20 @@ export function ReadyControls({
       <Text variant="caption" color="textSecondary" style={styles.hint}>
         {translate('narration.instructions')}
       </Text>
-      <View style={styles.row}>
+      <View style={styles.wrappingRow}>
         {viewModel.hasTake && (
-          <Button
+          <PairedButton
             variant="tonal"
             label={translate('narration.lastTake')}
             disabled={isBusy}
             onPress={() => viewModel.setIsReviewing(true)}
-            style={styles.fill}
           />
         )}
-        <Button
+        <PairedButton
           icon="microphone"
           label={translate('narration.record')}
           isBusy={isBusy}
           onPress={() => void viewModel.record()}
-          style={styles.fill}
         />
       </View>
     </>

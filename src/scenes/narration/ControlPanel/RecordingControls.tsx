@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {Button} from 'components/Button';
 import {Icon} from 'components/Icon';
 import {getPlayProgress} from 'data/narration/pauses';
 import {MAX_VIDEO_DURATION_MS} from 'drawing/export/schedule';
 import {translate} from 'i18n';
 import {useStyles} from '../styles';
 import type {NarrationViewModel} from '../useNarrationViewModel';
+import {PairedButton} from './PairedButton';
 import {TimeReadout} from './TimeReadout';
 import {useElapsedTime} from './useElapsedTime';
 
@@ -29,21 +29,19 @@ export function RecordingControls({
         elapsedMs={elapsedMs}
         totalMs={MAX_VIDEO_DURATION_MS}
       />
-      <View style={styles.row}>
-        <Button
+      <View style={styles.wrappingRow}>
+        <PairedButton
           variant={canToggle ? 'primary' : 'tonal'}
           icon={isPaused ? 'play' : 'pause'}
           label={translate(isPaused ? 'narration.resume' : 'narration.pause')}
           disabled={!canToggle}
           onPress={viewModel.togglePlayPause}
-          style={styles.fill}
         />
-        <Button
+        <PairedButton
           variant={canToggle ? 'tonal' : 'primary'}
           icon="stop"
           label={translate('narration.finish')}
           onPress={viewModel.stopRecording}
-          style={styles.fill}
         />
       </View>
     </>

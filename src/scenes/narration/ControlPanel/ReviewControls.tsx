@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {Button} from 'components/Button';
 import {IconButton} from 'components/IconButton';
 import type {Narration} from 'data/narration/narrationSchema';
 import {translate} from 'i18n';
 import {useStyles} from '../styles';
 import type {NarrationViewModel} from '../useNarrationViewModel';
+import {PairedButton} from './PairedButton';
 import {TimeReadout} from './TimeReadout';
 import {useElapsedTime} from './useElapsedTime';
 
@@ -41,18 +41,16 @@ export function ReviewControls({
           totalMs={schedule.durationMs}
         />
       </View>
-      <View style={styles.row}>
-        <Button
+      <View style={styles.wrappingRow}>
+        <PairedButton
           variant="tonal"
           label={translate('narration.reRecord')}
           onPress={() => viewModel.setIsReviewing(false)}
-          style={styles.fill}
         />
-        <Button
+        <PairedButton
           icon="check"
           label={translate('narration.accept')}
           onPress={() => viewModel.accept(take)}
-          style={styles.fill}
         />
       </View>
     </>

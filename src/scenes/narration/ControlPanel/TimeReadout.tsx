@@ -30,9 +30,9 @@ export function TimeReadout({
   const shownMs = Math.min(elapsedMs, totalMs);
   return (
     <View style={styles.message}>
-      <View style={styles.row}>
+      <View style={styles.wrappingRow}>
         {symbol}
-        <Text variant="subheading" style={styles.fill}>
+        <Text variant="subheading" style={styles.grow}>
           {title}
         </Text>
         <Text variant="bodyStrong" color="textSecondary" style={styles.time}>

@@ -6,6 +6,7 @@ import {Icon, type IconName} from 'components/Icon';
 import {Text} from 'components/Text';
 import {useAnnouncement} from 'components/useAnnouncement';
 import {translate} from 'i18n';
+import {useIsNarrow} from 'theme/useIsNarrow';
 import {useStyles} from './styles';
 
 interface PendingCardProps {
@@ -24,9 +25,12 @@ export function PendingCard({
   children,
 }: PendingCardProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <Card style={styles.row}>
-      <View style={[styles.circle, styles.pendingCircle]}>{symbol}</View>
+      {!isNarrow && (
+        <View style={[styles.circle, styles.pendingCircle]}>{symbol}</View>
+      )}
       <View style={[styles.texts, styles.pendingTexts]}>
         <Text variant="bodyStrong">{title}</Text>
         {children}
@@ -55,12 +59,15 @@ export function FailureCard({
   onRetry,
 }: MessageCardProps & {onRetry: () => void}): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   useAnnouncement(`${title}. ${message}`);
   return (
     <Card role="alert" style={[styles.row, styles.failure]}>
-      <View style={[styles.circle, styles.failureCircle]}>
-        <Icon name={icon} color="danger" />
-      </View>
+      {!isNarrow && (
+        <View style={[styles.circle, styles.failureCircle]}>
+          <Icon name={icon} color="danger" />
+        </View>
+      )}
       <View style={styles.texts}>
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="caption" color="textSecondary">
