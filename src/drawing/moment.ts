@@ -116,21 +116,10 @@ export function createMomentRenderer(
     ...drawHandles(play, getPathHandles(play, viewport, focus), viewport, null),
   ];
 
-  const drawState = (state: PlayState, cueShapes: DisplayList): DisplayList => {
-    const players = getPlayers(play).flatMap(player =>
-      drawToken(
-        player,
-        projectPoint(viewport, state.players[player.id]),
-        scale,
-      ),
+  const drawPlayers = ({players}: PlayState): DisplayList =>
+    getPlayers(play).flatMap(player =>
+      drawToken(player, projectPoint(viewport, players[player.id]), scale),
     );
-    return drawForeground(
-      state,
-      [...players, ...cueShapes],
-      viewport,
-      isMotionReduced,
-    );
-  };
 
   const drawMoment = (timeMs: number): MomentLayers => {
     const state = getPlayStateAt(timeline, timeMs);
@@ -142,21 +131,27 @@ export function createMomentRenderer(
       activeOrder: state.order,
       selectedId: null,
     });
+    // A cue on a move appears where its player is, so its dot would cover their label.
+    const pieces = [...cueShapes, ...drawPlayers(state)];
     return {
       background: backgrounds[state.order],
-      foreground: drawState(state, cueShapes),
+      foreground: drawForeground(state, pieces, viewport, isMotionReduced),
     };
   };
 
-  const drawOverview = (): MomentLayers => ({
-    background: drawBackground(OVERVIEW_FOCUS),
-    foreground: drawState(
-      getPlayStateAt(timeline, 0),
-      collapseCrowdedCues(play, cueLayouts, OVERVIEW_FOCUS).flatMap(layout =>
+  const drawOverview = (): MomentLayers => {
+    const state = getPlayStateAt(timeline, 0);
+    const pieces = [
+      ...drawPlayers(state),
+      ...collapseCrowdedCues(play, cueLayouts, OVERVIEW_FOCUS).flatMap(layout =>
         drawCue(layout),
       ),
-    ),
-  });
+    ];
+    return {
+      background: drawBackground(OVERVIEW_FOCUS),
+      foreground: drawForeground(state, pieces, viewport, isMotionReduced),
+    };
+  };
 
   return {timeline, drawMoment, drawOverview};
 }

@@ -72,6 +72,14 @@ test('the background keeps its identity within a step, and only there', () => {
   expect(drawMoment(100).background).not.toBe(drawMoment(1400).background);
 });
 
+test('in playback, players are drawn over cues', () => {
+  expect(getTexts(drawMoment(1400).foreground)).toEqual([
+    'Pull them wide',
+    'A',
+    'B',
+  ]);
+});
+
 test('a cue is drawn only once it has appeared', () => {
   expect(getTexts(drawMoment(0).foreground)).toEqual(['A', 'B']);
   expect(getTexts(drawMoment(1400).foreground)).toEqual([
