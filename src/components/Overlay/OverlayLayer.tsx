@@ -3,6 +3,7 @@ import {
   useContext,
   useEffect,
   useMemo,
+  useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -17,6 +18,8 @@ import {ErrorBoundary} from 'components/ErrorBoundary';
 
 const OPEN_DURATION_MS = 240;
 const CLOSE_DURATION_MS = 160;
+/** How long touches are ignored after an overlay opens or closes. Outlasts both transitions. */
+const DOUBLE_TAP_TIMEOUT_MS = 250;
 
 interface OverlayState {
   /** 0 while hidden and 1 while fully shown. */
@@ -44,7 +47,10 @@ interface OverlayLayerProps {
   children: ReactNode;
 }
 
-/** Runs one overlay's opening and closing transitions. */
+/**
+ * Runs one overlay's opening and closing transitions. It takes every touch meanwhile, so that the
+ * second tap of a double tap reaches neither a new overlay nor the screen behind a closed one.
+ */
 export function OverlayLayer({
   isTop,
   isClosing,
@@ -53,6 +59,12 @@ export function OverlayLayer({
   children,
 }: OverlayLayerProps): ReactElement {
   const visibility = useSharedValue(0);
+  const [isOpening, setIsOpening] = useState(true);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsOpening(false), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   useEffect(() => {
     if (!isClosing) {
@@ -65,7 +77,7 @@ export function OverlayLayer({
       return undefined;
     }
     visibility.set(withTiming(0, {duration: CLOSE_DURATION_MS}));
-    const timer = setTimeout(onClosed, CLOSE_DURATION_MS);
+    const timer = setTimeout(onClosed, DOUBLE_TAP_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [isClosing, onClosed, visibility]);
 
@@ -74,22 +86,15 @@ export function OverlayLayer({
     <View
       collapsable={false}
       aria-hidden={!isTop}
-      style={[styles.layer, isClosing && styles.closing]}>
+      style={[StyleSheet.absoluteFill, styles.layer]}>
       <OverlayStateContext value={state}>
         <ErrorBoundary onBack={onClose}>{children}</ErrorBoundary>
       </OverlayStateContext>
+      {(isOpening || isClosing) && (
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  layer: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    left: 0,
-    overflow: 'hidden',
-  },
-  closing: {pointerEvents: 'none'},
-});
+const styles = StyleSheet.create({layer: {overflow: 'hidden'}});
