@@ -50,6 +50,16 @@ test('a corrupt row is reported and kept while other plays open', async ({
   });
 });
 
+test('corrupt settings are reported without a pointer to backups, which hold none', async ({
+  page,
+}) => {
+  await writeRows(page, {'settings:app': '{'});
+  await page.goto('/');
+  await expect(page.getByRole('alert')).toContainText(
+    "Your settings or a voice-over couldn't be read",
+  );
+});
+
 test('a failed write is shown until a retry stores it', async ({
   page,
   launchApp,

@@ -1,4 +1,5 @@
 import {createSlice, original, type PayloadAction} from '@reduxjs/toolkit';
+import {getNextUpdatedAt} from 'domain/getNextUpdatedAt';
 import type {Play} from 'domain/play/types';
 import {summarizePlay, type PlaySummary} from './playSummary';
 
@@ -32,8 +33,8 @@ function putPlay(state: PlaysState, play: Play): void {
 /** Stores `play` as its newest revision and returns the revision that it replaces. */
 function putRevision(state: PlaysState, play: Play, nowMs: number): Play {
   const previous = original(state).documents[play.id];
-  const updatedAtMs = Math.max(nowMs, Date.parse(previous.updatedAt) + 1);
-  putPlay(state, {...play, updatedAt: new Date(updatedAtMs).toISOString()});
+  const updatedAt = getNextUpdatedAt(previous.updatedAt, nowMs);
+  putPlay(state, {...play, updatedAt});
   return previous;
 }
 

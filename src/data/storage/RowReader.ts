@@ -7,11 +7,11 @@ import {
   type RowTable,
 } from './rowFormat';
 
-/** Reads and validates rows. A corrupt row is copied to `corrupt:<key>` before it is reported. */
+/** Reads and validates rows. */
 export class RowReader {
   constructor(
     private readonly store: KeyValueStore,
-    private readonly onCorruptRow: (key: string) => void,
+    private readonly onCorruptRow: (key: string, text: string) => void,
   ) {}
 
   /** Resolves with the valid rows by id. Rejects on a storage error or a newer format. */
@@ -46,8 +46,7 @@ export class RowReader {
           throw error;
         }
         if (!table.isDerived) {
-          await this.store.setMany({[`corrupt:${key}`]: text});
-          this.onCorruptRow(key);
+          this.onCorruptRow(key, text);
         }
       }
     }

@@ -1,9 +1,9 @@
-import {DEFAULT_SETTINGS} from 'data/settings/settingsSchema';
+import {DEFAULT_SETTINGS, type Settings} from 'data/settings/settingsSchema';
 import type {KeyValueStore} from 'services/KeyValueStore';
 import {getRowChanges} from './getRowChanges';
 import {loadSummaries} from './loadSummaries';
 import type {PersistedState} from './persistedState';
-import {getRowIds, type RowTable} from './rowFormat';
+import {getRowIds, getRowKey, type RowTable} from './rowFormat';
 import {RowReader} from './RowReader';
 import {
   frameTable,
@@ -12,6 +12,11 @@ import {
   settingsTable,
 } from './rowTables';
 import {RowWriter} from './RowWriter';
+
+const SETTINGS_ROW_KEY = getRowKey(settingsTable, SETTINGS_ROW_ID);
+
+/** Stands in for a corrupt settings row, in which the user may have turned stats off. */
+const FALLBACK_SETTINGS: Settings = {...DEFAULT_SETTINGS, statsEnabled: false};
 
 export interface StorageStatus {
   /** True from a failed write until a retry succeeds. */
@@ -28,11 +33,9 @@ export class RowStorage {
   private readonly listeners = new Set<() => void>();
 
   constructor(private readonly store: KeyValueStore) {
-    this.reader = new RowReader(store, key => {
-      if (!this.status.corruptKeys.includes(key)) {
-        this.updateStatus({corruptKeys: [...this.status.corruptKeys, key]});
-      }
-    });
+    this.reader = new RowReader(store, (key, text) =>
+      this.reportCorruptRow(key, text),
+    );
     this.writer = new RowWriter(store, hasWriteFailed => {
       if (hasWriteFailed !== this.status.hasWriteFailed) {
         this.updateStatus({hasWriteFailed});
@@ -61,11 +64,14 @@ export class RowStorage {
       readTable(narrationTable),
       readTable(settingsTable),
     ]);
+    const defaultSettings = keys.includes(SETTINGS_ROW_KEY)
+      ? FALLBACK_SETTINGS
+      : DEFAULT_SETTINGS;
     return {
       plays: {summaries, documents: {}, history: null},
       bag,
       narrations,
-      settings: settings[SETTINGS_ROW_ID] ?? DEFAULT_SETTINGS,
+      settings: settings[SETTINGS_ROW_ID] ?? defaultSettings,
     };
   }
 
@@ -81,15 +87,24 @@ export class RowStorage {
     }
   }
 
-  /** Removes the corrupt rows, so that they are not reported again. Their copies stay. */
+  /** Removes or resets the corrupt rows, so that they are not reported again. Their copies stay. */
   dismissCorruptRows(): void {
     this.writer.enqueue(
       this.status.corruptKeys.map(key => ({
         recordKey: key,
-        rows: {[key]: null},
+        rows: {[key]: key === SETTINGS_ROW_KEY ? FALLBACK_SETTINGS : null},
       })),
     );
     this.updateStatus({corruptKeys: []});
+  }
+
+  /** The copy goes through the write queue, so that a full disk does not fail the read. */
+  private reportCorruptRow(key: string, text: string): void {
+    if (!this.status.corruptKeys.includes(key)) {
+      const copyKey = `corrupt:${key}`;
+      this.writer.enqueue([{recordKey: copyKey, rows: {[copyKey]: text}}]);
+      this.updateStatus({corruptKeys: [...this.status.corruptKeys, key]});
+    }
   }
 
   private updateStatus(change: Partial<StorageStatus>): void {

@@ -7,10 +7,11 @@ export const RETRY_DELAY_MS = 2000;
 /** A change holds at most two rows: a play and its summary. */
 const MAX_BATCH_CHANGE_COUNT = MAX_BATCH_KEY_COUNT / 2;
 
-/** The rows of one record, which are written in one transaction. A null value removes the row. */
+/** The rows of one record, which are written in one transaction. */
 export interface RowChange {
   recordKey: string;
-  rows: Record<string, object | null>;
+  /** An object is encoded, a string is written as it is, and null removes the row. */
+  rows: Record<string, object | string | null>;
 }
 
 /** Writes changes through one queue, and keeps a failed change until it is written. */
@@ -62,7 +63,10 @@ export class RowWriter {
       .map(([key]) => key);
     const entries = rows
       .filter(([, value]) => value !== null)
-      .map(([key, value]) => [key, encodeRow(value)] as const);
+      .map(
+        ([key, value]) =>
+          [key, typeof value === 'string' ? value : encodeRow(value)] as const,
+      );
     // Removals go first, because they free space on a full disk.
     if (removedKeys.length > 0) {
       await this.store.removeMany(removedKeys);

@@ -14,5 +14,7 @@ export const storage = {
     other:
       "%{count} saved items couldn't be read. Everything else is safe. Restore a backup in Settings to get them back.",
   },
+  unreadableOtherRows:
+    "Your settings or a voice-over couldn't be read. Your plays and your bag are safe.",
   dismiss: 'Dismiss',
 };

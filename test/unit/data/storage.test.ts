@@ -230,6 +230,43 @@ describe.each([
   });
 });
 
+describe('a corrupt row on a full disk', () => {
+  async function launchOnFullDisk() {
+    const device = createDevice({'frame:corrupt': '{'});
+    device.isWriteFailing = true;
+    return {device, store: await launch(device)};
+  }
+
+  test('does not stop the launch', async () => {
+    const {store} = await launchOnFullDisk();
+    expect(getPlayIds(store)).toEqual(['first', 'second']);
+  });
+
+  test('is copied once there is space', async () => {
+    const {device} = await launchOnFullDisk();
+    await waitForAutosave();
+    device.isWriteFailing = false;
+    await jest.advanceTimersByTimeAsync(RETRY_DELAY_MS);
+    expect(device.rows.get('corrupt:frame:corrupt')).toBe('{');
+  });
+});
+
+describe('a corrupt settings row', () => {
+  test('does not turn stats on', async () => {
+    const store = await launch(createDevice({'settings:app': '{'}));
+    expect(store.getState().settings.statsEnabled).toBe(false);
+  });
+
+  test('does not turn stats on at the launch after it was dismissed', async () => {
+    const device = createDevice({'settings:app': '{'});
+    (await launch(device)).dispatch(getRowStorage()).dismissCorruptRows();
+    await waitForAutosave();
+    const store = await launch(device);
+    expect(store.getState().settings.statsEnabled).toBe(false);
+    expect(getStatus(store).corruptKeys).toEqual([]);
+  });
+});
+
 test('a corrupt summary is rebuilt from its play', async () => {
   const device = createDevice({'summary:first': '{'});
   await launch(device);
