@@ -8,6 +8,19 @@ import type {BackupStore} from 'services/BackupStore';
 import {backupStoreChecked, type BackupProblem} from './backupSlice';
 import {selectHasNoContent} from './selectors';
 
+/** How far apart the clocks of two correctly set devices can be. */
+const MAX_CLOCK_SKEW_MS = 3_600_000;
+
+/** A backup dated in the future was made under a wrong clock, and may be older than the others. */
+function findNewestGeneration(generations: Generation[]): Generation | null {
+  const latestTimeMs = Date.now() + MAX_CLOCK_SKEW_MS;
+  return (
+    generations.find(({createdAtMs}) => createdAtMs <= latestTimeMs) ??
+    generations.at(0) ??
+    null
+  );
+}
+
 export async function findStoreProblem(
   backupStore: BackupStore,
 ): Promise<BackupProblem | null> {
@@ -55,6 +68,6 @@ export function findRestoreOffer(): AppThunk<Promise<Generation | null>> {
     }
     const generations = await dispatch(listGenerations()).catch(() => []);
     // The listing can take long enough for the user to start a play.
-    return isFreshInstall() ? (generations.at(0) ?? null) : null;
+    return isFreshInstall() ? findNewestGeneration(generations) : null;
   };
 }

@@ -7,6 +7,7 @@ import type {FlatBag} from 'domain/backup/backupFormat';
 import type {Generation} from 'domain/backup/generations';
 import {mergeBag} from 'domain/backup/mergeBag';
 import {createImportedCopy} from 'domain/backup/mergePlay';
+import type {FrameRecord} from 'domain/bag/schema';
 import {classifyPlays, type ClassifiedPlay} from './localPlays';
 import {countPlays, type ImportPlan} from './planImport';
 import {saveImportedPlays, waitUntilStored} from './saveImportedPlays';
@@ -43,49 +44,69 @@ function importPlays(
 ): AppThunk<Promise<ImportCounts>> {
   return async dispatch => {
     const batches = splitIntoBatches(
-      plays.filter(entry => !isSkipped(entry)).map(({play}) => play),
+      plays.filter(entry => !isSkipped(entry)),
       BATCH_PLAY_COUNT,
     );
-    let added = 0;
-    let updated = 0;
+    const importedEntries: ClassifiedPlay[] = [];
     for (const [batchIndex, batch] of batches.entries()) {
       // A local play may have changed since the plan was made.
-      const entries = (
-        await dispatch(classifyPlays(batch, copyTitleSuffix))
-      ).filter(entry => !isSkipped(entry));
-      const savedPlays = entries.map(({play, relation}) =>
-        keepsBoth && relation === 'conflict'
-          ? createImportedCopy(play, copyTitleSuffix)
-          : play,
+      const entries = await dispatch(
+        classifyPlays(
+          batch.map(({play}) => play),
+          copyTitleSuffix,
+        ),
       );
+      const savedPlays = entries
+        .filter(entry => !isSkipped(entry))
+        .map(({play, relation}) =>
+          keepsBoth && relation === 'conflict'
+            ? createImportedCopy(play, copyTitleSuffix)
+            : play,
+        );
       await dispatch(saveImportedPlays(savedPlays));
 
-      const addedCount = keepsBoth
-        ? countPlays(entries, 'new', 'conflict')
-        : countPlays(entries, 'new');
-      added += addedCount;
-      updated += entries.length - addedCount;
+      // A play that has become a duplicate came from an earlier attempt, so it counts as planned.
+      importedEntries.push(
+        ...entries.map((entry, index) =>
+          entry.relation === 'duplicate' ? batch[index] : entry,
+        ),
+      );
       onProgress((batchIndex + 1) / batches.length);
     }
+    const copyCount = keepsBoth ? countPlays(importedEntries, 'conflict') : 0;
+    const added = countPlays(importedEntries, 'new') + copyCount;
+    const updated =
+      countPlays(importedEntries, 'newer', 'conflict') - copyCount;
     return {added, updated, skipped: plays.length - added - updated};
   };
 }
 
-function importBag(bag: FlatBag): AppThunk<ImportCounts> {
+function getChangedRecords(
+  localRecords: FrameRecord[],
+  bag: FlatBag,
+): FrameRecord[] {
+  return mergeBag(localRecords, bag).filter(
+    record => !localRecords.includes(record),
+  );
+}
+
+/** Counts against the plan's bag, so that a retry also reports the frames of an earlier attempt. */
+function countFrames({bag, localFrameRecords}: ImportPlan): ImportCounts {
+  const changedIds = getChangedRecords(localFrameRecords, bag).map(
+    ({frame}) => frame.id,
+  );
+  const updated = localFrameRecords.filter(({frame}) =>
+    changedIds.includes(frame.id),
+  ).length;
+  const skipped = bag.frames.filter(({id}) => !changedIds.includes(id)).length;
+  return {added: changedIds.length - updated, updated, skipped};
+}
+
+function importBag(plan: ImportPlan): AppThunk<ImportCounts> {
   return (dispatch, getState) => {
-    const localBag = getState().bag;
-    const changedRecords = mergeBag(Object.values(localBag), bag).filter(
-      record => record !== localBag[record.frame.id],
-    );
-    dispatch(frameRecordsSaved(changedRecords));
-    const changedIds = changedRecords.map(({frame}) => frame.id);
-    const updated = changedIds.filter(id => id in localBag).length;
-    const skipped = bag.frames.filter(({id}) => !changedIds.includes(id));
-    return {
-      added: changedIds.length - updated,
-      updated,
-      skipped: skipped.length,
-    };
+    const localRecords = Object.values(getState().bag);
+    dispatch(frameRecordsSaved(getChangedRecords(localRecords, plan.bag)));
+    return countFrames(plan);
   };
 }
 
@@ -116,7 +137,7 @@ export function applyImport(
     const unreadableCount = plan.invalidRecords.length;
     const plays = await dispatch(importPlays(plan, keepsBoth, onProgress));
     const frames = includesBag
-      ? dispatch(importBag(bag))
+      ? dispatch(importBag(plan))
       : {added: 0, updated: 0, skipped: bag.frames.length};
     await dispatch(waitUntilStored());
 

@@ -3,6 +3,7 @@ import type {FlatBag} from 'domain/backup/backupFormat';
 import {ImportError} from 'domain/backup/ImportError';
 import type {InvalidRecord} from 'domain/backup/InvalidRecord';
 import type {PlayRelation} from 'domain/backup/mergePlay';
+import type {FrameRecord} from 'domain/bag/schema';
 import {createBatchMapper, type ProgressOptions} from './createBatchMapper';
 import {classifyPlays, type ClassifiedPlay} from './localPlays';
 import {readBackupSource, type BackupSource} from './readBackupSource';
@@ -15,6 +16,8 @@ export interface ImportPlan {
   copyTitleSuffix: string;
   plays: ClassifiedPlay[];
   bag: FlatBag;
+  /** The device's bag when the plan was made. */
+  localFrameRecords: FrameRecord[];
   /** True for a file with plays whose frames are all unknown to a device that has its own. */
   isForeignBag: boolean;
   invalidRecords: InvalidRecord[];
@@ -44,7 +47,8 @@ export function planImport(
       2 * lists.plays.length + lists.frames.length + lists.stringings.length,
       options,
     );
-    const localFrameIds = Object.keys(getState().bag);
+    const localFrameRecords = Object.values(getState().bag);
+    const localFrameIds = localFrameRecords.map(({frame}) => frame.id);
     const {
       plays: validPlays,
       bag,
@@ -65,6 +69,14 @@ export function planImport(
       plays.length > 0 &&
       localFrameIds.length > 0 &&
       !bag.frames.some(({id}) => localFrameIds.includes(id));
-    return {source, copyTitleSuffix, plays, bag, isForeignBag, invalidRecords};
+    return {
+      source,
+      copyTitleSuffix,
+      plays,
+      bag,
+      localFrameRecords,
+      isForeignBag,
+      invalidRecords,
+    };
   };
 }

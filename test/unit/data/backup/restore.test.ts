@@ -1,4 +1,7 @@
-import {findRestoreOffer} from 'data/backup/backupStoreQueries';
+import {
+  findRestoreOffer,
+  listGenerations,
+} from 'data/backup/backupStoreQueries';
 import {runBackup} from 'data/backup/runBackup';
 import {playsSaved} from 'data/plays';
 import {formatGenerationFileName} from 'domain/backup/generations';
@@ -38,6 +41,16 @@ describe('the restore offer', () => {
       new Map(fileNames.map(fileName => [fileName, ''])),
     );
     expect(source.generation.createdAtMs).toBe(2);
+  });
+
+  test('passes over a generation that a wrong clock dated in the future', async () => {
+    const fileNames = [1, Date.parse('2099-01-01')].map(createdAtMs =>
+      buildGenerationFileName({createdAtMs}),
+    );
+    const {source} = await createFreshInstall(
+      new Map(fileNames.map(fileName => [fileName, ''])),
+    );
+    expect(source.generation.createdAtMs).toBe(1);
   });
 
   test.each([
@@ -106,4 +119,24 @@ test.each([
   await importSource(source, {includesBag});
   await store.dispatch(runBackup());
   expect(backupStore.files.has(FILE_NAME)).toBe(isKept);
+});
+
+test('a corrupt frame returns from the backup before it, after a later backup without it', async () => {
+  const backupFiles = createBackupFiles();
+  const {installationId} = buildGenerationLabel();
+  const device = await createDevice({
+    plays: PLAYS,
+    rows: {'frame:frame-1': '{'},
+    settings: {installationId},
+    backupFiles,
+  });
+  await device.store.dispatch(runBackup());
+  const generations = await device.store.dispatch(listGenerations());
+  const generation = generations.find(({fileNames}) =>
+    fileNames.includes(FILE_NAME),
+  )!;
+
+  await device.importSource({kind: 'generation', generation});
+
+  expect(device.getStoredFrames()).toEqual(FRAMES);
 });

@@ -1,6 +1,6 @@
 import {applyImport} from 'data/import/applyImport';
 import {planImport} from 'data/import/planImport';
-import {buildBackupText} from '../../../factories/backup';
+import {buildBackupText, type BackupContent} from '../../../factories/backup';
 import {buildFrameRecord} from '../../../factories/bag';
 import {createDevice} from '../../../factories/device';
 import {createEmptyPlay, createRallyPlay} from '../../../factories/plays';
@@ -133,3 +133,23 @@ describe('an import whose writes start to fail', () => {
     expect(device.getStoredPlays()).toContainEqual(localPlay);
   });
 });
+
+test.each<['plays' | 'frames', BackupContent]>([
+  ['plays', {plays: [createRallyPlay()]}],
+  ['frames', {frames: [OWN_FRAME]}],
+])(
+  'a retry counts the %s of the failed attempt as added',
+  async (kind, content) => {
+    const {store, keyValueStore, planSource} = await createDevice();
+    const plan = await planSource(buildBackupText(content));
+    const attemptImport = () =>
+      store.dispatch(applyImport(plan, CHOICES, () => undefined));
+    keyValueStore.isWriteFailing = true;
+    await expect(attemptImport()).rejects.toThrow();
+    keyValueStore.isWriteFailing = false;
+
+    const result = await attemptImport();
+
+    expect(result[kind]).toEqual({added: 1, updated: 0, skipped: 0});
+  },
+);
