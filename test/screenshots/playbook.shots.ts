@@ -50,6 +50,21 @@ test('storage notices', async ({page, launchApp, captureScreen}) => {
   await captureScreen('storage-write-failed');
 });
 
+test('a screen that fails to render', async ({
+  page,
+  launchApp,
+  captureScreen,
+}) => {
+  await launchApp({plays: [RALLY]});
+  // The search normalizes its query while the playbook renders.
+  await page.evaluate(() => {
+    Object.assign(Object.getPrototypeOf('') as object, {normalize: undefined});
+  });
+  await page.getByRole('searchbox').fill('serve');
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await captureScreen('screen-error');
+});
+
 test('launch states', async ({page, captureScreen}) => {
   await page.goto('/?storage=slowRead');
   await expect(page.getByText('taking longer than usual')).toBeVisible();

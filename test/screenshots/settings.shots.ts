@@ -50,17 +50,17 @@ test('settings of a Pro user', async ({page, launchApp, captureScreen}) => {
   await captureScreen('settings-share-name-too-long');
 });
 
-for (const behaviour of ['signedOut', 'full', 'unreachable', 'android']) {
-  test(`backup store: ${behaviour}`, async ({
+for (const behavior of ['signedOut', 'full', 'unreachable', 'android']) {
+  test(`backup store: ${behavior}`, async ({
     page,
     launchApp,
     captureScreen,
   }) => {
-    await launchApp({plays: [createRallyPlay()], query: {backup: behaviour}});
+    await launchApp({plays: [createRallyPlay()], query: {backup: behavior}});
     await openTab(page, 'Settings');
     await getButton(page, 'Back up now').tap();
     await expect(page.getByText(/Backup saved|Couldn't back up/)).toBeVisible();
     await getButton(page, 'Import').scrollIntoViewIfNeeded();
-    await captureScreen(`settings-backup-${behaviour}`);
+    await captureScreen(`settings-backup-${behavior}`);
   });
 }

@@ -78,7 +78,7 @@ export async function chooseDay(page: Page, label: string, day: string) {
 }
 
 /** Taps a button that closes every sheet and dialog, and waits until they are gone. */
-export async function closeWith(page: Page, buttonName: string) {
+export async function closeWith(page: Page, buttonName: string | RegExp) {
   await getButton(page, buttonName).tap();
   await expect(page.getByTestId('scrim')).toHaveCount(0);
 }
