@@ -11,12 +11,12 @@ const ANDROID_QUOTA_BYTES = 25_000_000;
  */
 export function createBackupStore(query: URLSearchParams): BackupStore {
   const fileSystem = new BrowserFileSystem(false);
-  const behaviour = query.get('backup');
-  const isAndroid = behaviour === 'android';
+  const behavior = query.get('backup');
+  const isAndroid = behavior === 'android';
 
   async function openContainer(): Promise<void> {
-    if (behaviour === 'signedOut' || behaviour === 'unreachable') {
-      throw new ServiceError('unavailable', `Behaviour is ${behaviour}.`);
+    if (behavior === 'signedOut' || behavior === 'unreachable') {
+      throw new ServiceError('unavailable', `Behavior is ${behavior}.`);
     }
     await fileSystem.createDirectory(DIRECTORY);
   }
@@ -30,8 +30,8 @@ export function createBackupStore(query: URLSearchParams): BackupStore {
 
     getStatus: () =>
       Promise.resolve(
-        behaviour === 'signedOut' || behaviour === 'full'
-          ? behaviour
+        behavior === 'signedOut' || behavior === 'full'
+          ? behavior
           : 'available',
       ),
 

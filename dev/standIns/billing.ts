@@ -13,13 +13,13 @@ function setOwnership(isOwned: boolean): void {
  * `unreachable`. An `entitlement` event on the window approves (`detail: true`) or refunds Pro.
  */
 export function createBilling(query: URLSearchParams): Billing {
-  const behaviour = query.get('billing');
+  const behavior = query.get('billing');
   if (query.has('pro') || query.get('theme') === 'dark') {
     setOwnership(true);
   }
 
   const respond = <Result>(result: Result): Promise<Result> =>
-    behaviour === 'unreachable'
+    behavior === 'unreachable'
       ? Promise.reject(new ServiceError('unavailable', 'Store unreachable.'))
       : Promise.resolve(result);
   const queryOwnership = (): Promise<boolean> =>
@@ -31,7 +31,7 @@ export function createBilling(query: URLSearchParams): Billing {
     restore: queryOwnership,
 
     purchasePro() {
-      switch (behaviour) {
+      switch (behavior) {
         case 'cancel':
           return respond('cancelled');
         case 'pending':
@@ -39,7 +39,7 @@ export function createBilling(query: URLSearchParams): Billing {
         case 'fail':
         case 'unreachable':
           return Promise.reject(
-            new ServiceError('unavailable', `Behaviour is ${behaviour}.`),
+            new ServiceError('unavailable', `Behavior is ${behavior}.`),
           );
         default:
           setOwnership(true);

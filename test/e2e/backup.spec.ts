@@ -114,15 +114,15 @@ test('a declined backup stays under Restore', async ({page, launchApp}) => {
   await expect(getButton(page, /^Today/)).toContainText('2 plays');
 });
 
-for (const [behaviour, message] of [
+for (const [behavior, message] of [
   ['signedOut', /Sign in to iCloud/],
   ['full', /iCloud storage is full/],
 ] as const) {
-  test(`Settings says why a store that is ${behaviour} is unavailable`, async ({
+  test(`Settings says why a store that is ${behavior} is unavailable`, async ({
     page,
     launchApp,
   }) => {
-    await launchApp({plays: PLAYS, query: {backup: behaviour}});
+    await launchApp({plays: PLAYS, query: {backup: behavior}});
     await openTab(page, 'Settings');
     await expect(page.getByRole('alert')).toHaveText(message);
   });

@@ -1,4 +1,5 @@
 import type {Page} from '@playwright/test';
+import {buildBackupText} from '../factories/backup';
 import {buildFrameRecord} from '../factories/bag';
 import {
   chooseDay,
@@ -12,6 +13,7 @@ import {
   test,
 } from './support/bagDriver';
 import {getButton, openTab} from './support/fixtures';
+import {answerDialog, createDocumentUrl, openUrl} from './support/importDriver';
 
 async function chooseFrameAction(page: Page, name: string) {
   await openFrame(page);
@@ -159,4 +161,22 @@ test('a frame without a history is deleted at once, with undo', async ({
   await getButton(page, 'Undo').tap();
 
   await expect(getFrameCard(page, 'Match frame 1')).toBeVisible();
+});
+
+test('undoing a delete also returns what was imported while the menu was open', async ({
+  page,
+  openBag,
+}) => {
+  await openBag([buildFrameRecord({}, [])]);
+  await openFrame(page);
+  await getButton(page, 'More actions').tap();
+  const frames = [buildFrameRecord()];
+  await openUrl(page, createDocumentUrl(buildBackupText({frames})));
+  await answerDialog(page, 'Import 1 frame?', 'Import');
+  await answerDialog(page, 'Import complete', 'Done');
+  await closeWith(page, 'Delete frame');
+
+  await getButton(page, 'Undo').tap();
+
+  await expect(getFrameCard(page, 'Match frame 1')).toContainText('53 / 53');
 });

@@ -1,3 +1,4 @@
+import {buildBackupText} from '../factories/backup';
 import {buildFrameRecord} from '../factories/bag';
 import {
   chooseDay,
@@ -12,6 +13,7 @@ import {
   test,
 } from './support/bagDriver';
 import {getButton} from './support/fixtures';
+import {answerDialog, createDocumentUrl, openUrl} from './support/importDriver';
 
 test('repeating the last job takes two taps', async ({page, openBag}) => {
   const job = {crosses: 'Natural gut 130', crossesTension: 54};
@@ -41,6 +43,21 @@ test('a suggestion fills in a string from an earlier job', async ({
   await getButton(page, 'Hyper-G 120').tap();
 
   await expect(getField(page, 'Crosses')).toHaveValue('Hyper-G 120');
+});
+
+test('a common string name fits its field on a 320 dp phone', async ({
+  page,
+  openBag,
+}) => {
+  await page.setViewportSize({width: 320, height: 568});
+  await openBag([buildFrameRecord({}, [{mains: 'ALU Power Rough 125'}])]);
+  await openRestring(page);
+
+  const overflowDp = await getField(page, 'Mains').evaluate(
+    input => input.scrollWidth - input.clientWidth,
+  );
+
+  expect(overflowDp).toBe(0);
 });
 
 test.describe('on the sheet of a frame strung at 53 lb, 21 days ago', () => {
@@ -109,6 +126,31 @@ test.describe('on the sheet of a frame strung at 53 lb, 21 days ago', () => {
 
     await expect(getField(page, 'Mains tension')).toHaveValue('53');
     await expect(getField(page, 'Crosses tension')).toHaveValue('55.1');
+  });
+
+  test('a tension typed under the wrong unit is kept when the unit is corrected', async ({
+    page,
+  }) => {
+    await getRadio(page, 'kg').tap();
+    await getField(page, 'Mains tension').fill('55');
+
+    await getRadio(page, 'lb').tap();
+
+    await expect(getField(page, 'Mains tension')).toHaveValue('55');
+  });
+
+  test('a date before a stringing that was imported meanwhile is blocked', async ({
+    page,
+  }) => {
+    await chooseDay(page, 'Strung on', '2026-03-05');
+    const frames = [buildFrameRecord({}, [{}, {strungOn: '2026-03-10'}])];
+    await openUrl(page, createDocumentUrl(buildBackupText({frames})));
+    await answerDialog(page, 'Import 1 frame?', 'Import');
+    await answerDialog(page, 'Import complete', 'Done');
+
+    await getButton(page, 'Save restring').tap();
+
+    await expect(page.getByRole('alert')).toContainText('before 10 Mar');
   });
 
   for (const [unit, text, expectedTitle] of [

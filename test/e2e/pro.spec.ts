@@ -57,16 +57,16 @@ test('the dialog names the feature that was tapped', async ({
   );
 });
 
-for (const [behaviour, buttonName, message] of [
+for (const [behavior, buttonName, message] of [
   ['fail', BUY_BUTTON, /didn't go through/],
   ['unreachable', 'Restore purchase', /Couldn't reach the store/],
   ['cancel', 'Restore purchase', /No Pro purchase was found/],
 ] as const) {
-  test(`"${buttonName}" with billing=${behaviour} shows a message and unlocks nothing`, async ({
+  test(`"${buttonName}" with billing=${behavior} shows a message and unlocks nothing`, async ({
     page,
     launchApp,
   }) => {
-    await launchApp({query: {billing: behaviour}});
+    await launchApp({query: {billing: behavior}});
     await openProDialog(page);
     await answerDialog(page, PRO_DIALOG, buttonName);
     await expect(page.getByRole('alert')).toHaveText(message);

@@ -5,6 +5,7 @@ import {Icon, type IconName} from 'components/Icon';
 import {Text} from 'components/Text';
 import {useAnnouncement} from 'components/useAnnouncement';
 import {createStylesHook, radii, spacing} from 'theme';
+import {useIsNarrow} from 'theme/useIsNarrow';
 
 interface NoticeProps {
   message: string;
@@ -23,23 +24,31 @@ export function Notice({
   style,
 }: NoticeProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   useAnnouncement(message);
   const isDanger = tone === 'danger';
   return (
     <View
       role={isDanger ? 'alert' : 'status'}
-
-      style={[styles.notice, styles[tone], style]}>
-      <Icon
-        name={
-          icon ?? (isDanger ? 'alert-circle-outline' : 'information-outline')
-        }
-        size={20}
-        color={isDanger ? 'danger' : 'textSecondary'}
-      />
-      <Text variant="caption" style={styles.message}>
-        {message}
-      </Text>
+      style={[
+        styles.notice,
+        isNarrow ? styles.column : styles.row,
+        styles[tone],
+        style,
+      ]}>
+      <View style={[styles.row, !isNarrow && styles.fill]}>
+        {' '}
+        <Icon
+          name={
+            icon ?? (isDanger ? 'alert-circle-outline' : 'information-outline')
+          }
+          size={20}
+          color={isDanger ? 'danger' : 'textSecondary'}
+        />
+        <Text variant="caption" style={styles.fill}>
+          {message}
+        </Text>
+      </View>
       {action && <Button variant="secondary" size="small" {...action} />}
     </View>
   );
@@ -47,15 +56,11 @@ export function Notice({
 
 const useStyles = createStylesHook(({colors}) =>
   StyleSheet.create({
-    notice: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.sm,
-      padding: spacing.md,
-      borderRadius: radii.button,
-    },
+    notice: {padding: spacing.md, borderRadius: radii.button},
+    row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+    column: {gap: spacing.sm},
     info: {backgroundColor: colors.control},
     danger: {backgroundColor: colors.dangerTint},
-    message: {flex: 1},
+    fill: {flex: 1},
   }),
 );

@@ -13,6 +13,7 @@ import {Backdrop} from 'components/Overlay/Backdrop';
 import {useOverlayState} from 'components/Overlay/OverlayLayer';
 import {Text} from 'components/Text';
 import {translate} from 'i18n';
+import {COMPACT_MAX_FONT_SCALE} from 'theme';
 import {useStyles} from './styles';
 
 const DISMISS_DISTANCE_DP = 80;
@@ -72,6 +73,7 @@ export function Sheet({
                 role="heading"
                 variant="heading"
                 numberOfLines={2}
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
                 style={styles.title}>
                 {title}
               </Text>

@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {createStylesHook, radii, spacing, typography} from 'theme';
 
-const TEXT_INSET_DP = 14;
+export const TEXT_INSET_DP = 14;
 
 export const useFieldStyles = createStylesHook(({colors}) =>
   StyleSheet.create({

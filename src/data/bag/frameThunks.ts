@@ -1,10 +1,16 @@
 import {getCopyName} from 'domain/bag/copyName';
 import {createStringing} from 'domain/bag/ledgerEdits';
-import type {Frame, FrameDetails, StringJob} from 'domain/bag/schema';
+import type {
+  Frame,
+  FrameDetails,
+  FrameRecord,
+  StringJob,
+} from 'domain/bag/schema';
 import {createId} from 'domain/createId';
 import {getNextUpdatedAt} from 'domain/getNextUpdatedAt';
 import type {AppThunk} from 'data/store';
 import {
+  frameDeleted,
   frameRecordsSaved,
   selectFrameRecord,
   selectFrameRecords,
@@ -45,5 +51,16 @@ export function duplicateFrame(frame: Frame): AppThunk<Frame> {
     return dispatch(
       addFrame({...frame, name: getCopyName(frame.name, names)}, null),
     );
+  };
+}
+
+/** Returns the record as it was stored, for an undo. */
+export function deleteFrame(
+  frameId: string,
+): AppThunk<FrameRecord | undefined> {
+  return (dispatch, getState) => {
+    const record = selectFrameRecord(getState(), frameId);
+    dispatch(frameDeleted(frameId));
+    return record;
   };
 }

@@ -3,7 +3,7 @@ import type {FrameRecord, Stringing} from './schema';
 const MAX_SUGGESTION_COUNT = 8;
 
 /** String and model names are free text, so they compare without case or spacing. */
-export function getNameKey(name: string): string {
+function getNameKey(name: string): string {
   return name.toLowerCase().replace(/\s+/g, '');
 }
 

@@ -8,8 +8,8 @@ import {useConfirm} from 'components/Dialog/useConfirm';
 import {useOpenOverlay} from 'components/Overlay';
 import {useShowToast} from 'components/Toast';
 import {
+  deleteFrame,
   duplicateFrame,
-  frameDeleted,
   frameRecordsSaved,
   selectFrameRecords,
 } from 'data/bag';
@@ -52,17 +52,18 @@ export function useFrameViewModel(record: FrameRecord): FrameViewModel {
       isDestructive: true,
     });
 
-  const deleteFrame = async (): Promise<void> => {
+  const deleteWithUndo = async (): Promise<void> => {
     if (stringings.length > 0 && !(await confirmDeletion())) {
       return;
     }
     navigation.goBack();
-    dispatch(frameDeleted(frame.id));
+    // An import may have added to the ledger since the menu opened.
+    const deletedRecord = dispatch(deleteFrame(frame.id)) ?? record;
     showToast({
       message: translate('bag.toast.frameDeleted', {name: frame.name}),
       action: {
         label: translate('common.undo'),
-        onPress: () => dispatch(frameRecordsSaved([record])),
+        onPress: () => dispatch(frameRecordsSaved([deletedRecord])),
       },
     });
   };
@@ -77,7 +78,7 @@ export function useFrameViewModel(record: FrameRecord): FrameViewModel {
         <FrameMenuSheet
           frameName={frame.name}
           onDuplicate={duplicate}
-          onDelete={() => void deleteFrame()}
+          onDelete={() => void deleteWithUndo()}
           onClose={close}
         />
       )),

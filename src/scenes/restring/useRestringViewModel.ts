@@ -1,8 +1,9 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm, type UseFormReturn} from 'react-hook-form';
 import {z} from 'zod';
-import {getDayRange, type DayRange} from 'domain/bag/dayRanges';
+import type {DayRange} from 'domain/bag/dayRanges';
 import {FEELS, type FrameRecord} from 'domain/bag/schema';
+import {useGuardedClose} from 'components/Dialog/useGuardedClose';
 import {selectLastUsedUnit} from 'data/bag';
 import {useAppSelector} from 'data/hooks';
 import {useLedgerActions} from 'scenes/bag/useLedgerActions';
@@ -12,7 +13,7 @@ import {
   createJobInput,
   createJobRule,
 } from './stringJobRules';
-import {useGuardedClose} from './useGuardedClose';
+import {useDayRange} from './useDayRange';
 
 function createRestringRule(range: DayRange, today: string) {
   return z.object({
@@ -39,7 +40,7 @@ export function useRestringViewModel(
   const lastUsedUnit = useAppSelector(selectLastUsedUnit);
   const {saveRestring} = useLedgerActions();
   const previous = stringings.at(-1);
-  const range = getDayRange(stringings, stringings.length, today);
+  const range = useDayRange(frame.id);
   const strungOn = range.latest.day;
 
   const form = useForm({

@@ -8,6 +8,7 @@ import {Touchable} from 'components/Touchable';
 import {formatLedgerEntry, formatStrings} from 'scenes/bag/labels';
 import {useTheme} from 'theme';
 import {OUTCOME_COLORS} from 'theme/bagColors';
+import {useIsNarrow} from 'theme/useIsNarrow';
 import {useStyles} from './styles';
 
 interface LedgerRowProps {
@@ -30,6 +31,7 @@ export const LedgerRow = memo(function LedgerRowView({
   onPress,
 }: LedgerRowProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const outcomeColors = OUTCOME_COLORS[useTheme().name];
   const title = formatLedgerEntry(stringing, today);
   const strings = formatStrings(stringing);
@@ -49,12 +51,14 @@ export const LedgerRow = memo(function LedgerRowView({
           <Text variant="bodyStrong" style={styles.rowTitle}>
             {title}
           </Text>
-          <Text variant="caption" color="textSecondary" style={styles.rowDay}>
-            {strungOn}
-          </Text>
+          {!isNarrow && (
+            <Text variant="caption" color="textSecondary" style={styles.rowDay}>
+              {strungOn}
+            </Text>
+          )}
         </View>
         <Text variant="caption" color="textSecondary" numberOfLines={2}>
-          {strings}
+          {isNarrow ? `${strungOn} · ${strings}` : strings}
         </Text>
         <View style={[styles.bar, barStyle]} />
       </Touchable>

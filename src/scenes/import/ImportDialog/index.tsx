@@ -1,13 +1,9 @@
-import {useEffect, type ReactElement, type ReactNode} from 'react';
-import {
-  AccessibilityInfo,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import {type ReactElement, type ReactNode} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {DialogCard} from 'components/Dialog';
 import {Icon, type IconName} from 'components/Icon';
 import {Text} from 'components/Text';
+import {useAnnouncement} from 'components/useAnnouncement';
 import {radii, spacing, useTheme, type ColorName} from 'theme';
 
 const TONE_COLORS = {
@@ -40,7 +36,7 @@ export function ImportDialog({
   const {colors} = useTheme();
   const {height} = useWindowDimensions();
   const {fill, content} = TONE_COLORS[tone];
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
   return (
     <DialogCard label={title} onClose={onClose}>
       <View style={styles.heading}>

@@ -1,13 +1,13 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useForm, useWatch, type UseFormReturn} from 'react-hook-form';
-import {getDayRange} from 'domain/bag/dayRanges';
 import type {Ledger} from 'domain/bag/ledger';
 import type {Correction} from 'domain/bag/ledgerEdits';
 import type {Stringing} from 'domain/bag/schema';
+import {useGuardedClose} from 'components/Dialog/useGuardedClose';
 import {useLedgerActions} from 'scenes/bag/useLedgerActions';
 import {useToday} from 'scenes/bag/useToday';
 import {createJobInput} from '../stringJobRules';
-import {useGuardedClose} from '../useGuardedClose';
+import {useDayRange} from '../useDayRange';
 import {createCorrectionRule, type CorrectionInput} from './correctionRule';
 
 interface CorrectionViewModel {
@@ -28,7 +28,7 @@ export function useCorrectionViewModel(
 ): CorrectionViewModel {
   const today = useToday();
   const {correctEntry, deleteEntry} = useLedgerActions();
-  const range = getDayRange(ledger, ledger.indexOf(stringing), today);
+  const range = useDayRange(stringing.frameId, stringing.id);
 
   const form = useForm<CorrectionInput, unknown, Correction>({
     resolver: zodResolver(createCorrectionRule(range, today)),

@@ -5,6 +5,7 @@ import {countDays, formatDay} from 'domain/bag/calendarDay';
 import {Icon} from 'components/Icon';
 import {Text} from 'components/Text';
 import {FieldError, useFieldStyles} from 'components/TextField';
+import {TEXT_INSET_DP} from 'components/TextField/styles';
 import {Touchable} from 'components/Touchable';
 import {translate} from 'i18n';
 import {useToday} from 'scenes/bag/useToday';
@@ -81,5 +82,5 @@ export function DayField({
 }
 
 const styles = StyleSheet.create({
-  texts: {flex: 1, gap: 1, paddingLeft: 14, paddingVertical: 7},
+  texts: {flex: 1, gap: 1, paddingLeft: TEXT_INSET_DP, paddingVertical: 7},
 });

@@ -3,6 +3,7 @@ import {useController, useWatch} from 'react-hook-form';
 import {Keyboard, View} from 'react-native';
 import {FieldError, TextField} from 'components/TextField';
 import {translate} from 'i18n';
+import {useIsNarrow} from 'theme/useIsNarrow';
 import type {StringJobForm} from '../stringJobRules';
 import {useStyles} from './styles';
 import {Suggestions} from './Suggestions';
@@ -28,6 +29,7 @@ export function StringRow({
   onSuggestionChosen,
 }: StringRowProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const name = useController<StringJobForm, `job.${StringDirection}`>({
     name: `job.${direction}`,
     rules: JOB_RULES,
@@ -38,7 +40,7 @@ export function StringRow({
   const job = useWatch<StringJobForm, 'job'>({name: 'job'});
   return (
     <View>
-      <View style={styles.row}>
+      <View style={isNarrow ? styles.column : styles.row}>
         <TextField
           ref={name.field.ref}
           label={translate(`bag.job.${direction}`)}
@@ -50,7 +52,7 @@ export function StringRow({
           autoCapitalize="words"
           autoCorrect={false}
           returnKeyType="done"
-          style={styles.name}
+          style={!isNarrow && styles.name}
         />
         <TensionStepper
           ref={tension.field.ref}
@@ -58,6 +60,7 @@ export function StringRow({
           value={tension.field.value}
           inheritedValue={direction === 'crosses' ? job.mainsTension : ''}
           unit={job.unit}
+          hasVisibleLabel={isNarrow}
           isInvalid={tension.fieldState.invalid}
           onChange={tension.field.onChange}
         />

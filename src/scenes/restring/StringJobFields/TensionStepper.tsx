@@ -4,6 +4,7 @@ import {parseDecimal} from 'domain/bag/parseDecimal';
 import type {TensionUnit} from 'domain/bag/schema';
 import {stepTension} from 'domain/bag/tension';
 import {IconButton} from 'components/IconButton';
+import {Text} from 'components/Text';
 import {useFieldStyles, type TextInputHandle} from 'components/TextField';
 import {translate} from 'i18n';
 import {useServices} from 'services/ServicesContext';
@@ -16,6 +17,7 @@ const MAX_SHORT_TEXT_LENGTH = 4;
 
 interface TensionStepperProps {
   label: string;
+  hasVisibleLabel: boolean;
   /** The text as typed, so that "52." and "23,5" survive a render. */
   value: string;
   /** The text that applies while `value` is empty. */
@@ -28,6 +30,7 @@ interface TensionStepperProps {
 
 export function TensionStepper({
   label,
+  hasVisibleLabel,
   value,
   inheritedValue,
   unit,
@@ -56,6 +59,15 @@ export function TensionStepper({
         isFocused && fieldStyles.focused,
         isInvalid && fieldStyles.invalid,
       ]}>
+      {hasVisibleLabel && (
+        <Text
+          aria-hidden
+          variant="label"
+          color="textSecondary"
+          style={styles.stepperLabel}>
+          {label}
+        </Text>
+      )}
       <IconButton
         icon="minus"
         iconSize={20}

@@ -1,5 +1,6 @@
 import {useRef, type ReactElement} from 'react';
 import {useFormContext, useWatch} from 'react-hook-form';
+import {isInRange, TENSION_RANGES} from 'domain/bag/limits';
 import {parseDecimal} from 'domain/bag/parseDecimal';
 import {TENSION_UNITS, type TensionUnit} from 'domain/bag/schema';
 import {convertTension} from 'domain/bag/tension';
@@ -15,15 +16,16 @@ interface Conversion {
   convertedText: string;
 }
 
+/** Leaves a number that is no tension in `sourceUnit`: 53 typed under kg was meant as lb. */
 function convertText(
   text: string,
   sourceUnit: TensionUnit,
   targetUnit: TensionUnit,
 ): string {
   const tension = parseDecimal(text);
-  return Number.isNaN(tension)
-    ? text
-    : String(convertTension(tension, sourceUnit, targetUnit));
+  return isInRange(tension, TENSION_RANGES[sourceUnit])
+    ? String(convertTension(tension, sourceUnit, targetUnit))
+    : text;
 }
 
 /** Sets the unit of the enclosing form's `job`, and converts both tensions. */

@@ -1,10 +1,13 @@
 import {StyleSheet} from 'react-native';
+import {TEXT_INSET_DP} from 'components/TextField/styles';
 import {createStylesHook, spacing, typography} from 'theme';
 
 export const useStyles = createStylesHook(({colors}) =>
   StyleSheet.create({
     row: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm},
+    column: {gap: spacing.xs},
     name: {flex: 1},
+    stepperLabel: {flex: 1, paddingLeft: TEXT_INSET_DP},
     stepper: {paddingRight: 0},
     tensionInput: {
       width: 52,

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppMark} from 'components/AppMark';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
@@ -11,6 +11,9 @@ import {translate} from 'i18n';
 import {spacing} from 'theme';
 import {useIsNarrow} from 'theme/useIsNarrow';
 
+/** At a font scale of 1. With less space, the button or tag moves below the texts. */
+const MIN_TEXT_WIDTH_DP = 120;
+
 interface ProCardProps {
   isPro: boolean;
   onUnlock: () => void;
@@ -19,11 +22,12 @@ interface ProCardProps {
 export function ProCard({isPro, onUnlock}: ProCardProps): ReactElement {
   const isPurchasePending = useAppSelector(selectIsPurchasePending);
   const isNarrow = useIsNarrow();
+  const {fontScale} = useWindowDimensions();
   const lockedStatus = isPurchasePending ? 'pending' : 'offer';
   return (
     <Card variant="panel" style={styles.card}>
       {!isNarrow && <AppMark size={44} />}
-      <View style={styles.texts}>
+      <View style={[styles.texts, {flexBasis: MIN_TEXT_WIDTH_DP * fontScale}]}>
         <Text variant="subheading" color="onDark">
           {translate('pro.name')}
         </Text>
@@ -51,9 +55,10 @@ export function ProCard({isPro, onUnlock}: ProCardProps): ReactElement {
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.md,
     padding: spacing.lg,
   },
-  texts: {flex: 1},
+  texts: {flexGrow: 1, flexShrink: 1},
 });

@@ -12,7 +12,7 @@ export function ShareNameSheet({onClose}: {onClose: () => void}): ReactElement {
   return (
     <Sheet
       title={translate('settings.shareName.label')}
-      onClose={() => void dismiss()}
+      onClose={dismiss}
       footer={
         <Button
           label={translate('common.save')}

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {useConfirmDiscard} from 'components/Dialog/useConfirm';
+import {useGuardedClose} from 'components/Dialog/useGuardedClose';
 import {useAppDispatch, useAppSelector} from 'data/hooks';
 import {MAX_SHARE_NAME_LENGTH} from 'data/settings/settingsSchema';
 import {selectShareName, settingsChanged} from 'data/settings/settingsSlice';
@@ -11,12 +11,11 @@ interface ShareNameViewModel {
   setText: (text: string) => void;
   error: string | undefined;
   save: () => void;
-  dismiss: () => Promise<void>;
+  dismiss: () => void;
 }
 
 export function useShareNameViewModel(onClose: () => void): ShareNameViewModel {
   const dispatch = useAppDispatch();
-  const confirmDiscard = useConfirmDiscard();
   const savedName = useAppSelector(selectShareName);
   const [text, setText] = useState(savedName ?? '');
   const name = normalizeTextLine(text, Infinity) || null;
@@ -36,10 +35,6 @@ export function useShareNameViewModel(onClose: () => void): ShareNameViewModel {
         onClose();
       }
     },
-    async dismiss() {
-      if (name === savedName || (await confirmDiscard())) {
-        onClose();
-      }
-    },
+    dismiss: useGuardedClose(name !== savedName, onClose),
   };
 }

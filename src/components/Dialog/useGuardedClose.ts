@@ -1,4 +1,4 @@
-import {useConfirmDiscard} from 'components/Dialog/useConfirm';
+import {useConfirmDiscard} from './useConfirm';
 
 /** Returns a function that closes a sheet, asking first while it has unsaved input. */
 export function useGuardedClose(
