@@ -71,6 +71,8 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={theme.colors.textSecondary}
           keyboardAppearance={theme.name}
+          // iOS keeps the caret clear of the keyboard only when the enclosing view scrolls.
+          scrollEnabled={props.multiline ? false : undefined}
           {...props}
           onFocus={event => {
             setIsFocused(true);
@@ -80,11 +82,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          style={[
-            styles.input,
-            props.multiline && styles.multilineInput,
-            !props.value && styles.emptyInput,
-          ]}
+          style={[styles.input, props.multiline && styles.multilineInput]}
         />
         <Text
           aria-hidden
