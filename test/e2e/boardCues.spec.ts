@@ -53,6 +53,8 @@ test('a tap outside the field keeps the typed text', async ({
   await board.selectTool('Cue');
   await board.tap({x: 0.5, y: 0.7});
   await page.getByRole('textbox').fill('Stay low');
+  // Waits until the overlay takes touches.
+  await page.getByRole('textbox').tap({trial: true});
 
   await board.tap({x: 0.5, y: 0.3});
 
