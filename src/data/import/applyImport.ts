@@ -1,4 +1,5 @@
 import {frameRecordsSaved} from 'data/bag/bagSlice';
+import {playsReleased} from 'data/plays';
 import {settingsChanged} from 'data/settings/settingsSlice';
 import {trackEvent} from 'data/stats';
 import {splitIntoBatches} from 'data/storage/batches';
@@ -42,7 +43,7 @@ function importPlays(
   keepsBoth: boolean,
   onProgress: (fraction: number) => void,
 ): AppThunk<Promise<ImportCounts>> {
-  return async dispatch => {
+  return async (dispatch, getState) => {
     const batches = splitIntoBatches(
       plays.filter(entry => !isSkipped(entry)),
       BATCH_PLAY_COUNT,
@@ -63,7 +64,9 @@ function importPlays(
             ? createImportedCopy(play, copyTitleSuffix)
             : play,
         );
+      const {documents} = getState().plays;
       await dispatch(saveImportedPlays(savedPlays));
+      dispatch(playsReleased(savedPlays.filter(({id}) => !documents[id])));
 
       // A play that has become a duplicate came from an earlier attempt, so it counts as planned.
       importedEntries.push(

@@ -68,6 +68,13 @@ export const playsSlice = createSlice({
     playsSaved(state, {payload: plays}: PayloadAction<Play[]>) {
       plays.forEach(play => putPlay(state, play));
     },
+    /** Frees the memory of plays that are stored and not open. One that changed since is kept. */
+    playsReleased(state, {payload: plays}: PayloadAction<Play[]>) {
+      const {documents} = original(state);
+      plays
+        .filter(play => documents[play.id] === play)
+        .forEach(play => delete state.documents[play.id]);
+    },
     /** Makes a play editable without saving it: one read from storage, or a new draft. */
     playOpened(state, {payload: play}: PayloadAction<Play>) {
       state.documents[play.id] ??= play;
@@ -121,6 +128,7 @@ export const playsSlice = createSlice({
 
 export const {
   playsSaved,
+  playsReleased,
   playOpened,
   playClosed,
   playEdited,

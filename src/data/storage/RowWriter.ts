@@ -27,10 +27,10 @@ export class RowWriter {
 
   enqueue(changes: RowChange[]): void {
     for (const {recordKey, rows} of changes) {
-      this.pendingRows.set(recordKey, {
-        ...this.pendingRows.get(recordKey),
-        ...rows,
-      });
+      const mergedRows = {...this.pendingRows.get(recordKey), ...rows};
+      // Deleting first moves the record to the end of the map.
+      this.pendingRows.delete(recordKey);
+      this.pendingRows.set(recordKey, mergedRows);
     }
     void this.flush();
   }
@@ -56,7 +56,8 @@ export class RowWriter {
   }
 
   private async writeBatch(): Promise<void> {
-    const batch = [...this.pendingRows].slice(0, MAX_BATCH_CHANGE_COUNT);
+    // The newest changes go first, so that an edit does not wait behind a bulk write.
+    const batch = [...this.pendingRows].slice(-MAX_BATCH_CHANGE_COUNT);
     const rows = batch.flatMap(([, recordRows]) => Object.entries(recordRows));
     const removedKeys = rows
       .filter(([, value]) => value === null)

@@ -153,3 +153,9 @@ test.each<['plays' | 'frames', BackupContent]>([
     expect(result[kind]).toEqual({added: 1, updated: 0, skipped: 0});
   },
 );
+
+test('imported plays do not stay in memory', async () => {
+  const {store, importSource} = await createDevice();
+  await importSource(LARGE_FILE);
+  expect(store.getState().plays.documents).toEqual({});
+});
