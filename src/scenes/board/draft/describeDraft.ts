@@ -1,7 +1,7 @@
 import {getDistance, type Point} from 'domain/geometry';
 import {getBall} from 'domain/play/ball';
 import {isSamePoint, translatePoint} from 'domain/play/coordinates';
-import {findPath, findPiece, getLastOrder} from 'domain/play/records';
+import {findPath, getLastOrder} from 'domain/play/records';
 import type {Path, Piece, Play} from 'domain/play/types';
 import {drawBall, drawHalo} from 'drawing/ball';
 import {drawCue, getCueBounds} from 'drawing/cues';
@@ -15,8 +15,8 @@ import {getVisibleCueIds} from '../gestures/targets';
 import {createSymbolSprite, type DraftSprite} from './draftSprite';
 import {draftPath, type PathDraft} from './pathDraft';
 
-/** The segment limits of the dragged path and of the paths that follow it. */
-const MAX_SEGMENT_COUNTS = [24, 12, 12, 12];
+/** The segment limits of the dragged path and of the paths that follow it. Each is a view to restyle per event. */
+const MAX_SEGMENT_COUNTS = [18, 8, 8, 8];
 export const MAX_DRAFT_SEGMENT_COUNT = MAX_SEGMENT_COUNTS.reduce(
   (sum, count) => sum + count,
 );
@@ -71,8 +71,11 @@ function getChangedPaths({snapshot, drag, result}: EditDrag): Path[] {
 }
 
 function getMovedPieces(snapshot: BoardSnapshot, play: Play): Piece[] {
+  const basePieces = new Map(
+    snapshot.play.pieces.map(piece => [piece.id, piece]),
+  );
   const moved = play.pieces.filter(piece => {
-    const basePiece = findPiece(snapshot.play, piece.id);
+    const basePiece = basePieces.get(piece.id);
     return basePiece && !isSamePoint(piece, basePiece);
   });
   const visibleCueIds = moved.length > 0 ? getVisibleCueIds(snapshot) : [];

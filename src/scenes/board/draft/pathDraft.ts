@@ -2,10 +2,10 @@ import {getPointOnCurve, type Curve} from 'domain/geometry';
 import {findPiece} from 'domain/play/records';
 import type {Move, Path, Play, Shot} from 'domain/play/types';
 import {getPathColor} from 'drawing/colors';
-import {getCurveFrame, shortenCurve} from 'drawing/curveFrame';
+import {getCurveFrame, reverseCurve, shortenCurve} from 'drawing/curveFrame';
 import {drawNumberedHandle} from 'drawing/handles';
 import {ARROW_GAP_DP, drawBounceMark, projectRebound} from 'drawing/paths';
-import {drawMarker, MARKER_RADIUS_DP} from 'drawing/pieces';
+import {drawMarker, TOKEN_RADII_DP} from 'drawing/pieces';
 import {ORIGIN} from 'drawing/shapes';
 import {splitArrow} from 'drawing/shotStroke';
 import {getSymbolScale, projectCurve, type Viewport} from 'drawing/viewport';
@@ -92,12 +92,15 @@ function draftMove(move: Move, options: PathDraftOptions): PathDraft {
   const {play, viewport, maxSegmentCount, isReshaped} = options;
   const scale = getSymbolScale(viewport);
   const curve = projectCurve(viewport, move);
+  // The draft lies above the stage, so the dashes stop short of the player as well as the marker.
+  const gap = TOKEN_RADII_DP.player * scale;
+  const dashes = shortenCurve(reverseCurve(shortenCurve(curve, gap)), gap);
   const player = findPiece(play, move.fromPieceId);
   const marker = createSymbolSprite(getKey(move, 'marker'), curve.end, () =>
     player?.kind === 'player' ? drawMarker(player, ORIGIN, scale) : [],
   );
   return {
-    segments: splitStroke(move, shortenCurve(curve, MARKER_RADIUS_DP * scale), {
+    segments: splitStroke(move, dashes, {
       color: getPathColor(play, move),
       scale,
       maxSegmentCount,

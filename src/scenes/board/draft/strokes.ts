@@ -29,7 +29,7 @@ const CRESCENT_GROWTH_DP = 4;
 const DASH_PERIOD_DP = 10;
 const DASH_FRACTION = 0.6;
 /** The largest gap between a curve and the segments that stand for it. */
-const FLATNESS_TOLERANCE_DP = 0.25;
+const FLATNESS_TOLERANCE_DP = 0.4;
 /** Neighbouring segments overlap by this much, so that no seam shows between them. */
 const OVERLAP_DP = 0.6;
 
