@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 import {Button} from 'components/Button';
 import {Screen} from 'components/Screen';
 import {ScreenHeader} from 'components/ScreenHeader';
@@ -37,15 +36,14 @@ export function PlaybookScene(): ReactElement {
         )}
       </ScreenHeader>
       {hasPlays ? (
-        <View style={styles.content}>
-          <PlayBrowser columnCount={columnCount} onSelectPlay={showBoard} />
+        <PlayBrowser columnCount={columnCount} onSelectPlay={showBoard}>
           <Button
             icon="plus"
             label={translate('playbook.newPlay')}
             onPress={openNewPlaySheet}
             style={styles.floatingButton}
           />
-        </View>
+        </PlayBrowser>
       ) : (
         <EmptyPlaybook
           onNewPlay={openNewPlaySheet}

@@ -3,5 +3,4 @@ import {spacing} from 'theme';
 
 export const styles = StyleSheet.create({
   floatingButton: {position: 'absolute', right: spacing.lg, bottom: spacing.lg},
-  content: {flex: 1},
 });

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button} from 'components/Button';
 import {EmptyState} from 'components/EmptyState';
@@ -18,8 +18,16 @@ const SPORT_OPTIONS = [
   })),
 ];
 
+interface PlayBrowserProps extends PlayListOptions {
+  /** Floats over the list, and is hidden when no play matches. */
+  children?: ReactNode;
+}
+
 /** The search box, the sport filter and the plays that match them. */
-export function PlayBrowser(listOptions: PlayListOptions): ReactElement {
+export function PlayBrowser({
+  children,
+  ...listOptions
+}: PlayBrowserProps): ReactElement {
   const {
     matches,
     filterKey,
@@ -62,6 +70,7 @@ export function PlayBrowser(listOptions: PlayListOptions): ReactElement {
           />
         </EmptyState>
       )}
+      {matches.length > 0 && children}
     </View>
   );
 }

@@ -1,12 +1,11 @@
 import {memo} from 'react';
-import {View} from 'react-native';
+import {Pressable, View} from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {Card} from 'components/Card';
 import {IconButton} from 'components/IconButton';
 import {useOpenOverlay} from 'components/Overlay';
 import {Tag} from 'components/Tag';
 import {Text} from 'components/Text';
-import {Touchable} from 'components/Touchable';
 import type {PlaySummary} from 'data/plays';
 import {translate} from 'i18n';
 import {renderDeleteAction} from './DeleteAction';
@@ -60,13 +59,18 @@ export const PlayCard = memo(function PlayCardView({
       renderRightActions={renderDeleteAction}
       containerStyle={styles.cell}>
       <Card style={isActive && styles.activeCard}>
-        <Touchable
+        <Pressable
+          role="button"
           testID="play-card"
-          label={[title, situation, ...tagLabels, updatedTime]
+          aria-label={[title, situation, ...tagLabels, updatedTime]
             .filter(Boolean)
             .join(', ')}
           onPress={() => !isSwiping() && onSelect(id)}
-          style={[styles.body, isActive && styles.activeBody]}>
+          style={({pressed}) => [
+            styles.body,
+            isActive && styles.activeBody,
+            pressed && styles.pressedBody,
+          ]}>
           <StoredPlayThumbnail playId={id} />
           <View style={styles.texts}>
             <Text variant="subheading" numberOfLines={2} style={styles.title}>
@@ -92,7 +96,7 @@ export const PlayCard = memo(function PlayCardView({
               ))}
             </View>
           </View>
-        </Touchable>
+        </Pressable>
         <IconButton
           icon="dots-vertical"
           iconSize={20}

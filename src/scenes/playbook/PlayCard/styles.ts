@@ -19,6 +19,7 @@ export const useStyles = createStylesHook(({colors}) =>
       gap: spacing.md,
       padding: 10,
     },
+    pressedBody: {borderRadius: radii.card, backgroundColor: colors.background},
     activeBody: {padding: 9},
     thumbnail: {
       width: THUMBNAIL_WIDTH_DP,
