@@ -112,3 +112,15 @@ export function containsPoint(rect: Rect, {x, y}: Point): boolean {
     y <= rect.y + rect.height
   );
 }
+
+/** `a` and `b` must overlap. */
+export function intersectRects(a: Rect, b: Rect): Rect {
+  const x = Math.max(a.x, b.x);
+  const y = Math.max(a.y, b.y);
+  return {
+    x,
+    y,
+    width: Math.min(a.x + a.width, b.x + b.width) - x,
+    height: Math.min(a.y + a.height, b.y + b.height) - y,
+  };
+}

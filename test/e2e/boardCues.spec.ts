@@ -62,6 +62,22 @@ test('a tap outside the field keeps the typed text', async ({
   await expect(page.getByRole('textbox')).toHaveCount(0);
 });
 
+test('Escape closes the field and keeps the typed text', async ({
+  page,
+  openBoard,
+  board,
+  waitForPlay,
+}) => {
+  await openBoard(createSinglesPlay());
+  await board.selectTool('Cue');
+  await board.tap({x: 0.5, y: 0.7});
+  await page.getByRole('textbox').fill('Stay low');
+
+  await page.keyboard.press('Escape');
+
+  await waitForPlay(play => getCues(play)[0]?.label === 'Stay low');
+});
+
 test('the field stops at 40 code points', async ({page, openBoard, board}) => {
   await openBoard(createSinglesPlay());
   await board.selectTool('Cue');
@@ -160,4 +176,23 @@ test.describe('on a 375 × 667 screen', () => {
       expect(getCues(play)[0].label).toBe(LONGEST_TEXT);
     });
   }
+});
+
+test('while zoomed in, a new cue at the edge of the court has its label in view', async ({
+  page,
+  touch,
+  openBoard,
+  board,
+}) => {
+  await openBoard(createSinglesPlay());
+  await board.spreadFingers({x: 0.5, y: 0.6}, 2.5);
+  await touch.release();
+  await board.selectTool('Cue');
+  const rail = await getBox(getButton(page, 'Cue'));
+
+  await touch.tap({x: rail.x - 20, y: rail.y});
+  await board.enterText('Split step');
+
+  const label = await getBox(page.getByText('Split step'));
+  expect(label.x + label.width).toBeLessThan(rail.x);
 });

@@ -1,7 +1,12 @@
 import {useMemo} from 'react';
 import {collapseCrowdedCues} from 'drawing/cueCrowding';
 import {layOutCues} from 'drawing/cueLayout';
-import {fitViewport, type Rect, type Size} from 'drawing/viewport';
+import {
+  fitViewport,
+  intersectRects,
+  type Rect,
+  type Size,
+} from 'drawing/viewport';
 import type {BoardSnapshot} from '../gestures/snapshot';
 import {applyZoom} from '../gestures/zoom';
 import type {BoardEditorViewModel} from './useBoardEditorViewModel';
@@ -21,10 +26,10 @@ export function useBoardSnapshot(
     () => applyZoom(fittedViewport, zoom),
     [fittedViewport, zoom],
   );
-  const fullCueLayouts = useMemo(
-    () => layOutCues(play, viewport),
-    [play, viewport],
-  );
+  const fullCueLayouts = useMemo(() => {
+    const area = {x: areaLeft, y: 0, width: areaWidth, height};
+    return layOutCues(play, viewport, intersectRects(area, viewport.surface));
+  }, [play, viewport, areaLeft, areaWidth, height]);
   const cueLayouts = useMemo(
     () => collapseCrowdedCues(play, fullCueLayouts, focus),
     [play, fullCueLayouts, focus],

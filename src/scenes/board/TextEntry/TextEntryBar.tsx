@@ -73,6 +73,9 @@ export function TextEntryBar({
               onChangeText(nextText);
             }}
             onSubmitEditing={finish}
+            onKeyPress={({nativeEvent}) =>
+              nativeEvent.key === 'Escape' && finish()
+            }
             trailing={
               <Text
                 accessibilityLabel={translate('board.textEntry.remaining', {
