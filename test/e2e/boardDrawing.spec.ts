@@ -2,6 +2,7 @@ import {getPointOnCurve} from 'domain/geometry';
 import {isHitterInReach} from 'domain/play/ball';
 import {addMove, addShot} from 'domain/play/edits';
 import {findPiece, getPlayers, getShots} from 'domain/play/records';
+import {TOKEN_RADII_DP} from 'drawing/pieces';
 import {
   createEmptyPlay,
   createLargestPlay,
@@ -10,7 +11,7 @@ import {
 import {expect, expectNear, test} from './support/boardFixtures';
 import {createNewPlay, getButton} from './support/fixtures';
 import {readStoredPlays} from './support/storage';
-import {getCenter} from './support/touch';
+import {getBox, getCenter} from './support/touch';
 
 const RALLY_ENDS = [
   {x: 0.7, y: 0.15},
@@ -232,6 +233,22 @@ test('first-use hints appear one at a time and do not return', async ({
   await createNewPlay(page);
   await expect(page.getByTestId('court-surface')).toBeVisible();
   await expect(hint).toHaveCount(0);
+});
+
+test('a hint lies above the court once it would cover a shot', async ({
+  page,
+  openBoard,
+  board,
+}) => {
+  await openBoard(createSinglesPlay());
+
+  await board.dragBall(RALLY_ENDS[0]);
+
+  const hint = await getBox(
+    page.getByRole('status').filter({hasText: 'Drag a player'}),
+  );
+  const receiver = await getCenter(page.getByTestId('player-B'));
+  expect(hint.y + hint.height).toBeLessThan(receiver.y - TOKEN_RADII_DP.player);
 });
 
 test('a drop gives a haptic', async ({page, openBoard, board}) => {

@@ -72,7 +72,10 @@ export function Stage({
           snapshot={snapshot}
           playback={playback}
           onCommand={runCommand}
-          hint={hasControls && hint && <HintBubble hint={hint} area={area} />}
+          hint={
+            hasControls &&
+            hint && <HintBubble hint={hint} area={area} snapshot={snapshot} />
+          }
         />
       </PinInView>
       {hasControls && <ToolRail edge="right" actions={toolActions} />}

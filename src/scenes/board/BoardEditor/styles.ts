@@ -32,14 +32,15 @@ export const useStyles = createStylesHook(({colors}) =>
     },
     hintArea: {
       position: 'absolute',
-      bottom: '54%',
       alignItems: 'center',
       paddingHorizontal: spacing.xs,
       pointerEvents: 'none',
     },
+    hintBeyondNet: {bottom: '54%'},
+    hintAboveCourt: {top: spacing.xs},
     hint: {
       paddingHorizontal: spacing.md,
-      paddingVertical: spacing.sm,
+      paddingVertical: spacing.xs,
       borderRadius: radii.button,
       borderWidth: 1,
       borderColor: colors.accentBorder,
