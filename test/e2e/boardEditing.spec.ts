@@ -1,17 +1,19 @@
 import {getPointOnCurve} from 'domain/geometry';
-import {addShot} from 'domain/play/edits';
+import {addMove, addShot} from 'domain/play/edits';
 import {getCues, getPlayers, getShots} from 'domain/play/records';
 import {
   addPlayers,
   createEmptyPlay,
   createLargestPlay,
   createRallyPlay,
+  createSinglesPlay,
 } from '../factories/plays';
-import {getShot} from '../unit/domain/play/support/inspectPlay';
+import {getMove, getShot} from '../unit/domain/play/support/inspectPlay';
 import {expect, test} from './support/boardFixtures';
 import {TABLET_VIEWPORT} from './support/browserConfig';
 import {getButton, getPlayCard, openPlay} from './support/fixtures';
 import {readStoredPlays} from './support/storage';
+import {getBox} from './support/touch';
 
 const rally = createRallyPlay();
 const MENU_BUTTON = /Edit the title/;
@@ -88,6 +90,64 @@ test('the player inspector changes a label', async ({
   await page.keyboard.press('Enter');
 
   await expect(page.getByTestId('player-Mia')).toBeVisible();
+});
+
+test('the player inspector changes a team', async ({
+  page,
+  openBoard,
+  board,
+  waitForPlay,
+}) => {
+  await openBoard(rally);
+  await board.tap(await board.getPlayerPosition('A'));
+
+  await page.getByRole('radio', {name: 'Team B'}).tap();
+
+  await waitForPlay(play => getPlayers(play)[0].team === 'B');
+});
+
+test.describe('the inspector of a move', () => {
+  const footwork = addMove(createSinglesPlay(), {
+    playerId: 'player-a',
+    end: {x: 0.3, y: 0.6},
+  });
+
+  test('changes the duration in a step without a shot', async ({
+    page,
+    openBoard,
+    board,
+    waitForPlay,
+  }) => {
+    const [move] = footwork.paths;
+    await openBoard(footwork);
+    await board.tap(move.end);
+
+    await getButton(page, 'Longer').tap();
+
+    await waitForPlay(({paths}) => paths[0].durationMs > move.durationMs);
+  });
+
+  test('has no duration in a step with a shot', async ({
+    page,
+    openBoard,
+    board,
+  }) => {
+    await openBoard(rally);
+
+    await board.tap(getMove(rally, 'player-a', 2).end);
+
+    await expect(page.getByText('A moves in step 3')).toBeVisible();
+    await expect(getButton(page, 'Longer')).toHaveCount(0);
+  });
+
+  test('deletes it', async ({page, openBoard, board, waitForPlay}) => {
+    await openBoard(footwork);
+    await board.tap(footwork.paths[0].end);
+
+    await getButton(page, 'Delete').tap();
+
+    await waitForPlay(({paths}) => paths.length === 0);
+  });
 });
 
 test.describe('the play menu', () => {
@@ -172,5 +232,34 @@ test.describe('on a tablet', () => {
     await getButton(page, 'Plays').tap();
 
     await expect(cards).toHaveCount(0);
+  });
+});
+
+test.describe('on a tablet under 960 dp wide', () => {
+  test.use({viewport: {width: 820, height: 1180}});
+
+  test('tools sit at both edges', async ({page, openBoard}) => {
+    await openBoard(rally);
+
+    expect((await getBox(getButton(page, 'Mirror'))).x).toBeLessThan(40);
+    expect((await getBox(getButton(page, 'Cue'))).x).toBeGreaterThan(720);
+  });
+
+  test('the playbook slides in beside a narrower court', async ({
+    page,
+    openBoard,
+    board,
+  }) => {
+    await openBoard(rally);
+    const {width} = await board.getSurfaceBox();
+
+    await getButton(page, 'Plays').tap();
+
+    await expect(
+      page.getByTestId('play-card').filter({visible: true}),
+    ).toHaveCount(1);
+    await expect
+      .poll(async () => (await board.getSurfaceBox()).width)
+      .toBeLessThan(width);
   });
 });

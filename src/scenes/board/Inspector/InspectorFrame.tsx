@@ -1,6 +1,7 @@
-import {useEffect, type ReactElement, type ReactNode} from 'react';
-import {AccessibilityInfo, ScrollView, View} from 'react-native';
+import type {ReactElement, ReactNode} from 'react';
+import {ScrollView, View} from 'react-native';
 import {IconButton} from 'components/IconButton';
+import {useAnnouncement} from 'components/useAnnouncement';
 import type {Play} from 'domain/play/types';
 import type {Moment} from 'domain/playback/timeline';
 import {translate} from 'i18n';
@@ -37,7 +38,7 @@ export function InspectorFrame({
   children,
 }: InspectorFrameProps): ReactElement {
   const styles = useStyles();
-  useEffect(() => AccessibilityInfo.announceForAccessibility(label), [label]);
+  useAnnouncement(label);
   return (
     <View
       testID="inspector"
