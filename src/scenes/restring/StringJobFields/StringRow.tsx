@@ -38,6 +38,16 @@ export function StringRow({
     {name: `job.${direction}Tension`, rules: JOB_RULES},
   );
   const job = useWatch<StringJobForm, 'job'>({name: 'job'});
+  const suggestions = hasSuggestions && (
+    <Suggestions
+      text={name.field.value}
+      onChoose={suggestion => {
+        name.field.onChange(suggestion);
+        Keyboard.dismiss();
+        onSuggestionChosen();
+      }}
+    />
+  );
   return (
     <View>
       <View style={isNarrow ? styles.column : styles.row}>
@@ -54,6 +64,7 @@ export function StringRow({
           returnKeyType="done"
           style={!isNarrow && styles.name}
         />
+        {isNarrow && suggestions}
         <TensionStepper
           ref={tension.field.ref}
           label={translate(`bag.job.${direction}Tension`)}
@@ -66,16 +77,7 @@ export function StringRow({
         />
       </View>
       <FieldError message={tension.fieldState.error?.message} />
-      {hasSuggestions && (
-        <Suggestions
-          text={name.field.value}
-          onChoose={suggestion => {
-            name.field.onChange(suggestion);
-            Keyboard.dismiss();
-            onSuggestionChosen();
-          }}
-        />
-      )}
+      {!isNarrow && suggestions}
     </View>
   );
 }
