@@ -53,3 +53,19 @@ test('a double tap on a menu item leaves its question unanswered', async ({
 
   await expect(page.getByRole('dialog', {name: /^Delete/})).toBeVisible();
 });
+
+test('a tap elsewhere reaches the screen while a sheet closes', async ({
+  page,
+  touch,
+}) => {
+  const backCenter = await getCenter(getButton(page, 'Back'));
+  await openRestring(page);
+  await getButton(page, 'Close').tap({trial: true});
+  const closeCenter = await getCenter(getButton(page, 'Close'));
+  await page.clock.pauseAt('2026-03-22T12:05:00Z');
+  await touch.tap(closeCenter);
+  await page.clock.runFor(TAP_INTERVAL_MS);
+  await touch.tap(backCenter);
+  await page.clock.resume();
+  await expect(getButton(page, 'Add frame')).toBeVisible();
+});

@@ -32,6 +32,7 @@ export function Backdrop({
   const insets = useSafeAreaInsets();
   const {visibility, isTop} = useOverlayState();
   const scrimStyle = useAnimatedStyle(() => ({opacity: visibility.get()}));
+  const touchStyle = isTop ? styles.transparentToTouch : styles.inert;
 
   useEffect(() => {
     if (Platform.OS !== 'android' || !isTop) {
@@ -65,11 +66,11 @@ export function Backdrop({
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.fill, styles.transparentToTouch]}>
+        style={[styles.fill, touchStyle]}>
         <View
           style={[
             styles.content,
-            styles.transparentToTouch,
+            touchStyle,
             styles[alignment],
             {paddingTop: insets.top + spacing.md},
           ]}>
@@ -85,6 +86,7 @@ const useStyles = createStylesHook(({colors}) =>
     fill: {flex: 1},
     scrim: {backgroundColor: colors.scrim},
     transparentToTouch: {pointerEvents: 'box-none'},
+    inert: {pointerEvents: 'none'},
     content: {flex: 1, alignItems: 'center'},
     bottom: {justifyContent: 'flex-end'},
     center: {justifyContent: 'center', paddingHorizontal: spacing.lg},

@@ -15,11 +15,13 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import {ErrorBoundary} from 'components/ErrorBoundary';
+import type {Point} from 'domain/geometry';
 
 const OPEN_DURATION_MS = 240;
 const CLOSE_DURATION_MS = 160;
-/** How long touches are ignored after an overlay opens or closes. Outlasts both transitions. */
+/** Outlasts both transitions. */
 const DOUBLE_TAP_TIMEOUT_MS = 250;
+const DOUBLE_TAP_RADIUS_DP = 28;
 
 interface OverlayState {
   /** 0 while hidden and 1 while fully shown. */
@@ -48,8 +50,8 @@ interface OverlayLayerProps {
 }
 
 /**
- * Runs one overlay's opening and closing transitions. It takes every touch meanwhile, so that the
- * second tap of a double tap reaches neither a new overlay nor the screen behind a closed one.
+ * Runs one overlay's opening and closing transitions. The second tap of a double tap reaches
+ * neither a new overlay nor the screen behind a closed one; a touch elsewhere on that screen does.
  */
 export function OverlayLayer({
   isTop,
@@ -60,6 +62,7 @@ export function OverlayLayer({
 }: OverlayLayerProps): ReactElement {
   const visibility = useSharedValue(0);
   const [isOpening, setIsOpening] = useState(true);
+  const [lastTouch, setLastTouch] = useState<Point | null>(null);
 
   useEffect(() => {
     const timer = setTimeout(() => setIsOpening(false), DOUBLE_TAP_TIMEOUT_MS);
@@ -86,15 +89,43 @@ export function OverlayLayer({
     <View
       collapsable={false}
       aria-hidden={!isTop}
-      style={[StyleSheet.absoluteFill, styles.layer]}>
-      <OverlayStateContext value={state}>
-        <ErrorBoundary onBack={onClose}>{children}</ErrorBoundary>
-      </OverlayStateContext>
-      {(isOpening || isClosing) && (
+      onStartShouldSetResponderCapture={({nativeEvent}) => {
+        setLastTouch({x: nativeEvent.pageX, y: nativeEvent.pageY});
+        return false;
+      }}
+      style={[
+        StyleSheet.absoluteFill,
+        styles.layer,
+        isClosing && styles.closing,
+      ]}>
+      <View
+        collapsable={false}
+        style={[StyleSheet.absoluteFill, isClosing && styles.inert]}>
+        <OverlayStateContext value={state}>
+          <ErrorBoundary onBack={onClose}>{children}</ErrorBoundary>
+        </OverlayStateContext>
+      </View>
+      {isOpening && !isClosing && (
         <View collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
+      {isClosing && lastTouch && (
+        <View
+          collapsable={false}
+          style={[styles.doubleTapArea, {left: lastTouch.x, top: lastTouch.y}]}
+        />
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({layer: {overflow: 'hidden'}});
+const styles = StyleSheet.create({
+  layer: {overflow: 'hidden'},
+  closing: {pointerEvents: 'box-none'},
+  inert: {pointerEvents: 'none'},
+  doubleTapArea: {
+    position: 'absolute',
+    width: 2 * DOUBLE_TAP_RADIUS_DP,
+    height: 2 * DOUBLE_TAP_RADIUS_DP,
+    margin: -DOUBLE_TAP_RADIUS_DP,
+  },
+});

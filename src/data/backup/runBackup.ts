@@ -1,4 +1,7 @@
+import dayjs from 'dayjs';
+import {readPlays, selectPlaySummaries} from 'data/plays';
 import {settingsChanged} from 'data/settings/settingsSlice';
+import {splitIntoBatches} from 'data/storage/batches';
 import {flushStorage} from 'data/storage/thunks';
 import type {AppThunk} from 'data/store';
 import {MAX_BACKUP_FILE_SIZE_BYTES} from 'domain/backup/backupFormat';
@@ -14,6 +17,9 @@ import {backupFinished, backupStarted, type BackupProblem} from './backupSlice';
 import {findStoreProblem} from './backupStoreQueries';
 import {hasContentChanged, selectHasNoContent} from './selectors';
 import {writeBackupFiles} from './writeBackupFiles';
+
+/** Small enough that a batch of the largest plays takes under one frame without a JIT. */
+const VALIDATION_BATCH_PLAY_COUNT = 3;
 
 export type BackupResult = 'saved' | 'empty' | 'running' | BackupProblem;
 
@@ -54,14 +60,20 @@ function saveGeneration(): AppThunk<Promise<GenerationLabel>> {
   };
 }
 
+/** Reads every play through the full schema, which reports each corrupt row. */
+function validateStoredPlays(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const playIds = selectPlaySummaries(getState()).map(({id}) => id);
+    for (const ids of splitIntoBatches(playIds, VALIDATION_BATCH_PLAY_COUNT)) {
+      await dispatch(readPlays(ids));
+    }
+  };
+}
+
 function deleteExpiredGenerations(
   current: GenerationLabel,
 ): AppThunk<Promise<void>> {
-  return async (_dispatch, getState, {services: {backupStore}, rowStorage}) => {
-    // An earlier generation may hold the only good copy of a corrupt row.
-    if (rowStorage.getStatus().corruptKeys.length > 0) {
-      return;
-    }
+  return async (dispatch, getState, {services: {backupStore}, rowStorage}) => {
     const expired = findExpiredGenerations(
       groupIntoGenerations(await backupStore.listFiles()),
       {
@@ -70,6 +82,19 @@ function deleteExpiredGenerations(
         quotaBytes: backupStore.quotaBytes,
       },
     );
+    // A backup checks only outlines. Validating here, about once a day, finds any other corrupt play.
+    if (
+      expired.some(
+        ({createdAtMs}) =>
+          !dayjs(createdAtMs).isSame(current.createdAtMs, 'day'),
+      )
+    ) {
+      await dispatch(validateStoredPlays());
+    }
+    // An earlier generation may hold the only good copy of a corrupt row.
+    if (rowStorage.getStatus().corruptKeys.length > 0) {
+      return;
+    }
     for (const fileName of expired.flatMap(({fileNames}) => fileNames)) {
       await backupStore.deleteFile(fileName);
     }

@@ -4,6 +4,7 @@ import {
 } from 'data/backup/backupStoreQueries';
 import {runBackup} from 'data/backup/runBackup';
 import {playsSaved} from 'data/plays';
+import {encodeRow} from 'data/storage/rowFormat';
 import {buildFrameRecord} from '../../../factories/bag';
 import {createDevice} from '../../../factories/device';
 import {createRallyPlay} from '../../../factories/plays';
@@ -71,6 +72,19 @@ test('no generation is deleted while a corrupt row exists', async () => {
   });
   await backUpTwice(device);
   expect(device.backupStore.files.size).toBe(2);
+});
+
+test('no earlier day expires while a play that was never shown has an invalid value', async () => {
+  const {store, backupStore} = await createDevice({
+    plays: [PLAY, createRallyPlay({id: 'corrupt'})],
+    rows: {'play:corrupt': encodeRow({...PLAY, id: 'corrupt', sport: 7})},
+  });
+  const DAY_COUNT = 10;
+  for (let dayIndex = 0; dayIndex < DAY_COUNT; dayIndex++) {
+    await store.dispatch(runBackup());
+    jest.advanceTimersByTime(24 * 60 * 60_000);
+  }
+  expect(backupStore.files.size).toBe(DAY_COUNT);
 });
 
 test('a change during a backup leaves another one due', async () => {
