@@ -57,12 +57,10 @@ async function writeImage(
     const canvas = Object.assign(document.querySelector('canvas'), ${JSON.stringify(size)});
     drawDisplayList(canvas.getContext('2d'), ${JSON.stringify(shapes)});
   })()`);
-  await page
-    .locator('canvas')
-    .screenshot({
-      path: `${OUTPUT_DIRECTORY}/${name}.png`,
-      omitBackground: true,
-    });
+  await page.locator('canvas').screenshot({
+    path: `${OUTPUT_DIRECTORY}/${name}.png`,
+    omitBackground: true,
+  });
 }
 
 async function generateImages(): Promise<void> {
