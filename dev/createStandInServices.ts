@@ -7,7 +7,7 @@ import {createMediaStandIns} from './standIns/mediaStandIns';
 import {createPlatformStandIns} from './standIns/platformStandIns';
 import {createFakeShareApi, SHARE_API_BEHAVIORS} from './standIns/shareApi';
 
-/** `query` selects each stand-in's behaviour; docs/development.md lists the parameters. */
+/** `query` selects each stand-in's behavior; docs/development.md lists the parameters. */
 export function createStandInServices(query: URLSearchParams): Services {
   const shareBehavior = SHARE_API_BEHAVIORS.find(
     name => name === query.get('share'),

@@ -84,6 +84,17 @@ export const MovingPieces = memo(
     return (
       <>
         {!isBallHidden && <BallUnderlay state={state} viewport={viewport} />}
+        {/* Under the players, because a cue on a move appears exactly where its player is. */}
+        {cueLayouts
+          .filter(({cueId}) => !hiddenIds.includes(cueId))
+          .map(layout => (
+            <TimedCue
+              key={layout.cueId}
+              layout={layout}
+              isSelected={layout.cueId === selectedId}
+              state={state}
+            />
+          ))}
         {getPlayers(play)
           .filter(({id}) => !hiddenIds.includes(id))
           .map(player => (
@@ -92,16 +103,6 @@ export const MovingPieces = memo(
               player={player}
               viewport={viewport}
               isSelected={player.id === selectedId}
-              state={state}
-            />
-          ))}
-        {cueLayouts
-          .filter(({cueId}) => !hiddenIds.includes(cueId))
-          .map(layout => (
-            <TimedCue
-              key={layout.cueId}
-              layout={layout}
-              isSelected={layout.cueId === selectedId}
               state={state}
             />
           ))}

@@ -1,7 +1,8 @@
-import {useEffect, useState, type ReactElement} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {useState, type ReactElement} from 'react';
+import {View} from 'react-native';
 import type {Playback} from 'components/playback/usePlayback';
 import {usePlayheadOrder} from 'components/playback/usePlayheadOrder';
+import {useAnnouncement} from 'components/useAnnouncement';
 import {translate} from 'i18n';
 import {ScrubberTrack} from './ScrubberTrack';
 import {describeStep} from './stepText';
@@ -18,11 +19,7 @@ export function Scrubber({playback}: {playback: Playback}): ReactElement {
   const description = describeStep(play, timeline.steps, order);
   const isStopped = status === 'stopped';
 
-  useEffect(() => {
-    if (!isStopped) {
-      AccessibilityInfo.announceForAccessibility(description);
-    }
-  }, [description, isStopped]);
+  useAnnouncement(isStopped ? undefined : description);
 
   return (
     <View

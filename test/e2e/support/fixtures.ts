@@ -9,7 +9,7 @@ import {TouchDriver} from './touch';
 export {expect};
 
 export interface LaunchOptions extends StorageContent {
-  /** Query parameters that select stand-in behaviour. */
+  /** Query parameters that select stand-in behavior. */
   query?: Record<string, string>;
 }
 

@@ -55,7 +55,8 @@ function getChangedPaths({snapshot, drag, result}: EditDrag): Path[] {
     .filter(path => {
       const basePath = findPath(basePlay, path.id);
       if (!basePath) {
-        return true;
+        // An automatic move in a later step appears on release.
+        return path.order <= (result.drawnOrder ?? Infinity);
       }
       // A reply gives the incoming shot a bounce, which is no reason to redraw that shot live.
       const isIncomingShot =

@@ -1,6 +1,11 @@
 import {getDistance, getPointOnCurve, type Point} from 'domain/geometry';
+import {addShot} from 'domain/play/edits';
 import {describeDraft} from 'scenes/board/draft/describeDraft';
-import {createRallyPlay} from '../../../factories/plays';
+import {
+  createPoint,
+  createRallyPlay,
+  createSinglesPlay,
+} from '../../../factories/plays';
 import {getMove, getShot} from '../../domain/play/support/inspectPlay';
 import {BoardSimulator, locateMeters} from './support/BoardSimulator';
 
@@ -49,4 +54,21 @@ test('a new shot keeps its sprites while the finger moves, so nothing is rendere
   expect(getSpriteKeys(locateMeters(-3, 9))).toEqual(
     getSpriteKeys(locateMeters(3, -3)),
   );
+});
+
+test("a move's draft leaves out the automatic move that it causes in a later step", () => {
+  const corner = createPoint(3.5, -11.5);
+  const play = [corner, createPoint(-3, 11), corner, createPoint(3, 11)].reduce(
+    (current, end) => addShot(current, {end}),
+    createSinglesPlay(),
+  );
+  const board = new BoardSimulator(play);
+  board.pauseAt({order: 1, fraction: 1});
+  const start = board.locate(getMove(play, 'player-b', 0).end);
+  const finger = locateMeters(-3, -12.4);
+
+  const {segments} = getDraft(board, start, finger);
+
+  const draftLength = segments.reduce((sum, {length}) => sum + length, 0);
+  expect(draftLength).toBeLessThan(getDistance(start, finger));
 });
