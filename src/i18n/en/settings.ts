@@ -16,7 +16,7 @@ export const settings = {
     label: 'Name on shares',
     none: 'Not set',
     field: 'Your name',
-    placeholder: 'Coach Ana',
+    placeholder: 'Your name or club',
     description:
       'Shown in place of the Chalkpoint mark on GIFs, videos and live links. Leave it empty to keep the mark.',
     tooLong: 'Use %{maxLength} characters or fewer.',

@@ -85,7 +85,6 @@ export function TensionStepper({
         returnKeyType="done"
         maxLength={MAX_TEXT_LENGTH}
         maxFontSizeMultiplier={1.2}
-        selectTextOnFocus
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
