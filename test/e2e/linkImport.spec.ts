@@ -10,9 +10,11 @@ const QUESTION = 'Import 1 play?';
 test('a link that launches the app asks, then opens the play on the board', async ({
   page,
 }) => {
-  const {url} = await publishPlay(PLAY, 'Coach Ana');
+  const {url} = await publishPlay(PLAY, 'Club juniors');
   await page.goto(`/?open=${encodeURIComponent(url)}`);
-  await expect(getDialog(page, QUESTION)).toContainText('Shared by Coach Ana');
+  await expect(getDialog(page, QUESTION)).toContainText(
+    'Shared by Club juniors',
+  );
   await answerDialog(page, QUESTION, 'Import');
   await expect(page.getByTestId('court-surface')).toBeVisible();
   expect(await readStoredPlays(page)).toEqual([PLAY]);

@@ -40,9 +40,9 @@ test('acceptance 5: buying Pro unlocks narration and the name on the title card'
   await expect(getButton(page, 'Narrated video')).toBeEnabled();
 
   await getButton(page, 'Edit your name on shares').tap();
-  await page.getByRole('textbox', {name: 'Your name'}).fill('Coach Ana');
+  await page.getByRole('textbox', {name: 'Your name'}).fill('Club juniors');
   await getButton(page, 'Save').tap();
-  await expect(titleCard).toHaveAccessibleName(/Coach Ana$/);
+  await expect(titleCard).toHaveAccessibleName(/Club juniors$/);
 });
 
 test('the dialog names the feature that was tapped', async ({

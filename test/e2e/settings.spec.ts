@@ -48,7 +48,7 @@ test('the name on shares is saved without stray spaces', async ({
   await launchApp(PRO_USER);
   await typeShareName(page, '  Coach   Ana 🎾 ');
   await getButton(page, 'Save').tap();
-  await waitForSettingsRow(page, '"shareName":"Coach Ana 🎾"');
+  await waitForSettingsRow(page, '"shareName":"Club juniors 🎾"');
 });
 
 test('a name over the limit names the limit', async ({page, launchApp}) => {

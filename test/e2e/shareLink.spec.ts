@@ -135,10 +135,10 @@ test("a Pro user's link carries their name", async ({page, launchApp}) => {
   const bodies = await mockShareRoute(page, [201]);
   await launchShareSheet({page, launchApp}, play, {
     ...PRO_OPTIONS,
-    settings: {isPro: true, shareName: 'Coach Dana'},
+    settings: {isPro: true, shareName: 'Club juniors'},
   });
 
   await getButton(page, 'Live link').tap();
 
-  await expect.poll(() => bodies[0]?.shareName).toBe('Coach Dana');
+  await expect.poll(() => bodies[0]?.shareName).toBe('Club juniors');
 });

@@ -168,7 +168,7 @@ test('a free user sees the app mark, and Narrated video offers Pro', async ({
   launchApp,
 }) => {
   await launchShareSheet({page, launchApp}, play, {
-    settings: {shareName: 'Coach Dana'},
+    settings: {shareName: 'Club juniors'},
   });
   await expect(
     page.getByRole('img', {name: /^Title card.*Chalkpoint$/}),
@@ -186,10 +186,10 @@ test('a Pro user edits the name on the title card', async ({
   await launchShareSheet({page, launchApp}, play, PRO_OPTIONS);
 
   await getButton(page, 'Edit your name on shares').tap();
-  await page.getByRole('textbox').fill('Coach Dana');
+  await page.getByRole('textbox').fill('Club juniors');
   await getButton(page, 'Save').tap();
 
   await expect(page.getByRole('img', {name: /^Title card/})).toContainText(
-    'Coach Dana',
+    'Club juniors',
   );
 });

@@ -109,7 +109,7 @@ test('links', async ({page, launchApp, captureScreen}) => {
   const localPlay = createRallyPlay();
   await launchApp({plays: [localPlay]});
   const shares = {
-    link: {playJson: createRallyPlay(), shareName: 'Coach Ana'},
+    link: {playJson: createRallyPlay(), shareName: 'Club juniors'},
     'link-copy-longest': {
       playJson: createLargestPlay({id: localPlay.id}),
       shareName: 'W'.repeat(40),

@@ -11,7 +11,7 @@ import {createRallyPlay} from '../factories/plays';
 import {expect, test} from './fixtures';
 
 const play = createRallyPlay();
-const settings = {isPro: true, shareName: 'Coach Dana'};
+const settings = {isPro: true, shareName: 'Club juniors'};
 
 test('recording', async ({page, launchApp, captureScreen}) => {
   await launchShareSheet({page, launchApp}, play, {settings});

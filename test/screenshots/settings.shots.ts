@@ -35,7 +35,7 @@ test('settings of a Pro user', async ({page, launchApp, captureScreen}) => {
   await launchApp({
     settings: {
       isPro: true,
-      shareName: 'Coach Maximilian Featherstonehaugh-Lopez',
+      shareName: 'Wednesday evening performance squad 2027',
       lastBackupAt: new Date().toISOString(),
     },
   });

@@ -1,4 +1,4 @@
-import {useDeferredValue, useEffect, useMemo, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {useAppSelector} from 'data/hooks';
 import {selectPlaySummaries, type PlaySummary} from 'data/plays';
 import {filterSummaries, type SportFilter} from 'data/plays/filterSummaries';
@@ -30,11 +30,9 @@ export function usePlaybookViewModel(): PlaybookViewModel {
   const summaries = useAppSelector(selectPlaySummaries);
   const [query, setQuery] = useState('');
   const [sportFilter, setSportFilter] = useState<SportFilter>('all');
-  // The typed character is painted before the list is.
-  const deferredQuery = useDeferredValue(query);
   const matches = useMemo(
-    () => filterSummaries(summaries, deferredQuery, sportFilter),
-    [summaries, deferredQuery, sportFilter],
+    () => filterSummaries(summaries, query, sportFilter),
+    [summaries, query, sportFilter],
   );
   const clearFilters = (): void => {
     setQuery('');
@@ -42,7 +40,7 @@ export function usePlaybookViewModel(): PlaybookViewModel {
   };
   return {
     matches,
-    filterKey: `${sportFilter} ${deferredQuery}`,
+    filterKey: `${sportFilter} ${query}`,
     query,
     setQuery,
     sportFilter,

@@ -28,8 +28,8 @@ describe.each([
   });
 
   test("shows a share name in place of the app's", () => {
-    const texts = getTexts(drawCard(createRallyPlay(), 'Coach Ana'));
-    expect(texts).toContain('Coach Ana');
+    const texts = getTexts(drawCard(createRallyPlay(), 'Club juniors'));
+    expect(texts).toContain('Club juniors');
     expect(texts).not.toContain('Chalkpoint');
   });
 

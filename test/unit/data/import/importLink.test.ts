@@ -10,10 +10,10 @@ const NEWER = {...PLAY, title: 'Newer', updatedAt: '2090-01-01T00:00:00.000Z'};
 describe('fetchLinkedPlay', () => {
   test('resolves with the play and the name it was shared under', async () => {
     const {store, shareApi} = await createDevice();
-    const shareId = await shareApi.createShare(PLAY, 'Coach Ana');
+    const shareId = await shareApi.createShare(PLAY, 'Club juniors');
     expect(await store.dispatch(fetchLinkedPlay(shareId))).toEqual({
       play: PLAY,
-      shareName: 'Coach Ana',
+      shareName: 'Club juniors',
     });
   });
 
