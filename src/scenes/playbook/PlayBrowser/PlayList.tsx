@@ -18,6 +18,9 @@ interface PlayListProps extends PlayListOptions {
   nowMs: number;
 }
 
+/** Two cards beyond each edge. A search renders every mounted card again. */
+const DRAW_DISTANCE_DP = 250;
+
 /** An edited play moves to the top, and must not be inserted out of sight above the first card. */
 const KEEP_SCROLL_OFFSET = {disabled: true};
 
@@ -41,6 +44,7 @@ export const PlayList = memo(function PlayListView({
       testID="play-list"
       data={summaries}
       numColumns={columnCount}
+      drawDistance={DRAW_DISTANCE_DP}
       keyExtractor={summary => summary.id}
       renderItem={({item}) => (
         <PlayCard
