@@ -46,7 +46,7 @@ test('the name on shares is saved without stray spaces', async ({
   launchApp,
 }) => {
   await launchApp(PRO_USER);
-  await typeShareName(page, '  Coach   Ana 🎾 ');
+  await typeShareName(page, '  Club   juniors 🎾 ');
   await getButton(page, 'Save').tap();
   await waitForSettingsRow(page, '"shareName":"Club juniors 🎾"');
 });
